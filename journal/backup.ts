@@ -1,0 +1,71 @@
+import { format } from "date-fns/format";
+import type { z } from "zod";
+import type { Work } from "@/types/work";
+import { entrySchema, type Entry } from "./entry";
+import { newestFirst } from "./order";
+import { settingsSchema, type Settings } from "./settings";
+
+const FORMAT = "gamelog-export";
+const VERSION = 1;
+export const MAX_BACKUP_BYTES = 100_000_000;
+
+export interface Backup {
+  entries: Entry[];
+  settings: Partial<Settings>;
+}
+
+/** Why a file is refused, in words for the player. */
+export class BackupError extends Error {}
+
+export function backupName(now: number): string {
+  return `gaming-session-log-${format(now, "yyyy-MM-dd")}.json`;
+}
+
+export function writeBackup(entries: Entry[], settings: Settings, now: number): string {
+  return JSON.stringify({ format: FORMAT, version: VERSION, exportedAt: new Date(now).toISOString(), entries, settings });
+}
+
+export function checkBackupSize(bytes: number): void {
+  if (bytes > MAX_BACKUP_BYTES) throw new BackupError("It is larger than 100 MB.");
+}
+
+function orRefuse<T>(read: () => T, cause: string): T {
+  try {
+    return read();
+  } catch {
+    throw new BackupError(cause);
+  }
+}
+
+function refusal(place: string, { issues: [{ path, message }] }: z.ZodError): BackupError {
+  return new BackupError(`${place}${path.length > 0 ? `, ${String(path[0])}` : ""}: ${message}.`);
+}
+
+/** Checks a whole file and returns its entries in journal order, or throws a BackupError. */
+export function* readBackup(bytes: Uint8Array): Work<Backup> {
+  const text = orRefuse(() => new TextDecoder("utf-8", { fatal: true }).decode(bytes), "It is not UTF-8 text.");
+  const json = orRefuse((): unknown => JSON.parse(text), "It is not JSON, or it is cut short.");
+  const file: Record<string, unknown> = Object(json);
+  if (file.format !== FORMAT) throw new BackupError(`Its format is not “${FORMAT}”.`);
+  if (typeof file.version === "number" && file.version > VERSION) {
+    throw new BackupError(`It is from a newer version of the app (backup version ${file.version}).`);
+  }
+  if (file.version !== VERSION) throw new BackupError(`Its version is not the number ${VERSION}.`);
+  if (!Array.isArray(file.entries)) throw new BackupError("It has no list of entries.");
+  const settings = settingsSchema.partial().safeParse(file.settings ?? {});
+  if (!settings.success) throw refusal("Settings", settings.error);
+
+  const entries: Entry[] = [];
+  const numberById = new Map<string, number>();
+  for (const item of file.entries) {
+    const number = entries.length + 1;
+    const entry = entrySchema.safeParse(item);
+    if (!entry.success) throw refusal(`Entry ${number}`, entry.error);
+    const twin = numberById.get(entry.data.id);
+    if (twin) throw new BackupError(`Entry ${number}, id: Repeats the id of entry ${twin}.`);
+    numberById.set(entry.data.id, number);
+    entries.push(entry.data);
+    if (number % 50 === 0) yield number / file.entries.length;
+  }
+  return { entries: entries.sort(newestFirst), settings: settings.data };
+}

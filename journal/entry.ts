@@ -1,0 +1,76 @@
+import { z } from "zod";
+
+export const ENTRY_TYPES = ["session", "quest", "milestone"] as const;
+export const STATUSES = ["planned", "playing", "completed", "dropped"] as const;
+export type EntryType = (typeof ENTRY_TYPES)[number];
+export type Status = (typeof STATUSES)[number];
+
+export const LIMITS = { id: 100, title: 80, game: 60, notes: 5000, tags: 10, tag: 24, durationMin: 1440 } as const;
+
+export const DEFAULT_STATUS: Record<EntryType, Status> = { session: "completed", quest: "planned", milestone: "completed" };
+
+/** The length in code points, so that an emoji outside the basic plane counts once. */
+export function countCharacters(text: string): number {
+  return text.replace(/[\ud800-\udbff][\udc00-\udfff]/g, "_").length;
+}
+
+const expecting = (what: string) => ({
+  error: ({ input }: { input?: unknown }): string => (input === undefined ? "Missing" : `Must be ${what}`),
+});
+
+const text = z.string(expecting("text"));
+
+function upTo(limit: number, schema: z.ZodString): z.ZodString {
+  return schema.refine((value) => value.length <= limit || countCharacters(value) <= limit, {
+    error: ({ input }) => `Use at most ${limit} characters (this has ${countCharacters(String(input))})`,
+  });
+}
+
+/** Instants are kept in this one form, in which text order is time order. */
+const utcInstant = z.string().regex(/^[1-9]\d{3}-(0[1-9]|1[0-2])-[0-3]\dT[0-2]\d:[0-5]\d:[0-5]\d\.\d{3}Z$/, "Use a year from 1000 to 9999");
+
+const dateError = expecting("a real date and time with its zone, like 2026-07-14T19:30:00Z");
+const instant = z
+  .union([z.iso.datetime({ offset: true }), z.iso.datetime({ offset: true, precision: -1 })], dateError)
+  .transform((value) => new Date(value).toISOString())
+  .pipe(utcInstant);
+
+/** The types of an entry's fields. Loading checks no more: the rules below held when the entry was written. */
+export const entryShape = z.object({
+  id: text,
+  type: z.enum(ENTRY_TYPES, expecting("session, quest or milestone")),
+  title: text,
+  game: text,
+  status: z.enum(STATUSES, expecting("planned, playing, completed or dropped")),
+  occurredAt: utcInstant,
+  durationMin: z
+    .number(expecting("a whole number of minutes"))
+    .min(0, "Must not be negative")
+    .max(LIMITS.durationMin, "Duration must be between 0 and 1,440 minutes (24 hours)")
+    .int(),
+  tags: z.array(text),
+  notes: text,
+  createdAt: utcInstant,
+  updatedAt: utcInstant,
+});
+
+/** Every field rule. The editor and import both parse with it. */
+export const entrySchema = z.object(
+  {
+    ...entryShape.shape,
+    id: upTo(LIMITS.id, text.min(1, "Must not be empty")),
+    title: upTo(LIMITS.title, text.trim().min(1, "Title is required")),
+    game: upTo(LIMITS.game, text.trim().min(1, "Game is required")),
+    occurredAt: instant,
+    tags: z
+      .array(upTo(LIMITS.tag, text.trim().toLowerCase().min(1, "A tag must not be empty")), expecting("a list"))
+      .overwrite((tags) => [...new Set(tags)])
+      .max(LIMITS.tags, `Use at most ${LIMITS.tags} tags`),
+    notes: upTo(LIMITS.notes, text),
+    createdAt: instant,
+    updatedAt: instant,
+  },
+  expecting("an entry with named fields"),
+);
+
+export type Entry = z.infer<typeof entrySchema>;

@@ -1,0 +1,50 @@
+import type { Entry } from "./entry";
+import { rememberByText } from "./remember";
+
+/** Two spellings name the same game when their keys are equal. */
+export const gameKey = rememberByText((name) => name.trim().toLowerCase().normalize("NFC").replace(/[‘’ʼ]/g, "'"));
+
+export interface Game {
+  key: string;
+  /** The spelling of the entry that was created first. */
+  name: string;
+  namedAt: string;
+  totalMin: number;
+  sessionCount: number;
+  /** When an entry for the game was last created. */
+  loggedAt: string;
+}
+
+const gamesByJournal = new WeakMap<Entry[], Map<string, Game>>();
+
+/** Every game by key, worked out once for each state of the journal. */
+export function gamesOf(entries: Entry[]): Map<string, Game> {
+  const known = gamesByJournal.get(entries);
+  if (known) return known;
+  const games = new Map<string, Game>();
+  for (let at = 0; at < entries.length; at++) {
+    const { game: name, createdAt, type, durationMin } = entries[at];
+    const key = gameKey(name);
+    let game = games.get(key);
+    if (!game) games.set(key, (game = { key, name, namedAt: createdAt, totalMin: 0, sessionCount: 0, loggedAt: createdAt }));
+    if (createdAt <= game.namedAt) {
+      game.name = name;
+      game.namedAt = createdAt;
+    } else if (createdAt > game.loggedAt) game.loggedAt = createdAt;
+    if (type === "session") {
+      game.totalMin += durationMin;
+      game.sessionCount++;
+    }
+  }
+  gamesByJournal.set(entries, games);
+  return games;
+}
+
+/** The spelling to show for a game. One that is not in the journal is shown as given. */
+export function shownName(games: Map<string, Game>, spelling: string): string {
+  return games.get(gameKey(spelling))?.name ?? spelling;
+}
+
+export function latestGames(entries: Entry[]): Game[] {
+  return [...gamesOf(entries).values()].sort((a, b) => (a.loggedAt > b.loggedAt ? -1 : a.loggedAt < b.loggedAt ? 1 : 0));
+}

@@ -1,0 +1,56 @@
+import type { Entry } from "./entry";
+
+/** The order in which entries are held and stored. Every other rule relies on it. */
+export function newestFirst(a: Entry, b: Entry): number {
+  if (a.occurredAt !== b.occurredAt) return a.occurredAt > b.occurredAt ? -1 : 1;
+  if (a.createdAt !== b.createdAt) return a.createdAt > b.createdAt ? -1 : 1;
+  return a.id < b.id ? -1 : a.id > b.id ? 1 : 0;
+}
+
+/** Binary search for the first entry that passes a test which all later ones pass too. */
+function firstWhere(entries: Entry[], passes: (entry: Entry) => boolean): number {
+  let low = 0;
+  let high = entries.length;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (passes(entries[middle])) high = middle;
+    else low = middle + 1;
+  }
+  return low;
+}
+
+/** The position of the newest entry dated before `time`. */
+export function firstBefore(entries: Entry[], time: number): number {
+  return firstWhere(entries, (entry) => Date.parse(entry.occurredAt) < time);
+}
+
+export function withoutEntry(entries: Entry[], id: string): Entry[] {
+  return entries.filter((entry) => entry.id !== id);
+}
+
+/** Adds the entry, or replaces the one with its id. */
+export function withEntry(entries: Entry[], entry: Entry): Entry[] {
+  const next = withoutEntry(entries, entry.id);
+  next.splice(firstWhere(next, (other) => newestFirst(entry, other) < 0), 0, entry);
+  return next;
+}
+
+export interface Merge {
+  entries: Entry[];
+  added: number;
+  updatedIds: Set<string>;
+}
+
+/** Joins two journals. Where ids collide the newer `updatedAt` wins, and the local entry on a tie. */
+export function mergeEntries(local: Entry[], incoming: Entry[]): Merge {
+  const byId = new Map<string, Entry>();
+  for (const entry of local) byId.set(entry.id, entry);
+  const updatedIds = new Set<string>();
+  for (const entry of incoming) {
+    const held = byId.get(entry.id);
+    if (held && held.updatedAt >= entry.updatedAt) continue;
+    if (held) updatedIds.add(entry.id);
+    byId.set(entry.id, entry);
+  }
+  return { entries: [...byId.values()].sort(newestFirst), added: byId.size - local.length, updatedIds };
+}

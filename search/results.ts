@@ -1,0 +1,114 @@
+import { ENTRY_TYPES, LIMITS, STATUSES, type Entry, type EntryType, type Status } from "@/journal/entry";
+import { gameKey } from "@/journal/games";
+import type { Catalog, Doc } from "./catalog";
+import { PERIODS, timeSpan, type Filter, type Period, type Sort } from "./filter";
+import { parseKeyword } from "./keyword";
+import { matchKeyword, type Matches } from "./match";
+
+/** For each option, how many entries it would find alone in its group, under the keyword and the other groups. */
+export interface Counts {
+  type: (type: EntryType) => number;
+  status: (status: Status) => number;
+  game: (name: string) => number;
+  tag: (tag: string) => number;
+  period: (period: Period) => number;
+}
+
+export interface Results {
+  together: Entry[];
+  apart: Entry[];
+  count: number;
+  sessionMin: number;
+  counts: Counts;
+}
+
+// One bit for each group that a document fails.
+const TYPE = 1;
+const STATUS = 2;
+const GAME = 4;
+const TAGS = 8;
+const WHEN = 16;
+
+function inOrder(entries: Entry[], sort: Sort): Entry[] {
+  if (sort === "newest") return entries;
+  if (sort === "oldest") return entries.reverse();
+  // A bucket for each minute keeps this linear, and ties newest first.
+  const buckets: Entry[][] = [];
+  entries.forEach((entry) => (buckets[LIMITS.durationMin - entry.durationMin] ??= []).push(entry));
+  return buckets.flat();
+}
+
+/** Filters, counts and totals the matches in one pass. */
+export function narrow(catalog: Catalog, matches: Matches, filter: Filter, sort: Sort, now: number): Results {
+  const { gameIds, tagIds } = catalog;
+  const typeFault = ENTRY_TYPES.map((type) => (filter.types.length === 0 || filter.types.includes(type) ? 0 : TYPE));
+  const statusFault = STATUSES.map((status) => (filter.statuses.length === 0 || filter.statuses.includes(status) ? 0 : STATUS));
+  const anyGame = filter.game === null;
+  const wantedGame = filter.game === null ? undefined : gameIds.get(gameKey(filter.game));
+  const anyTag = filter.tags.length === 0;
+  const wantedTags = new Uint8Array(tagIds.size);
+  for (const tag of filter.tags) wantedTags[tagIds.get(tag) ?? tagIds.size] = 1;
+  const [from, until] = timeSpan(filter.when, now);
+  const spans = PERIODS.map((period) => timeSpan(period, now));
+  const earliestPeriod = Math.min(...spans.map(([start]) => start));
+
+  const zeros = (length: number): number[] => new Array<number>(length).fill(0);
+  const types = zeros(ENTRY_TYPES.length);
+  const statuses = zeros(STATUSES.length);
+  const games = zeros(gameIds.size);
+  const tags = zeros(tagIds.size);
+  const periods = zeros(PERIODS.length);
+  let sessionMin = 0;
+
+  function sift(docs: Doc[]): Entry[] {
+    const kept: Entry[] = [];
+    let count = 0;
+    for (let at = 0, end = docs.length; at < end; at++) {
+      const doc = docs[at];
+      const { time, type, status, game, tags: own } = doc;
+      let faults = typeFault[type] | statusFault[status];
+      if (!anyGame && game !== wantedGame) faults |= GAME;
+      if (time < from || time >= until) faults |= WHEN;
+      if (!anyTag) {
+        let tag = own.length - 1;
+        while (tag >= 0 && wantedTags[own[tag]] === 0) tag--;
+        if (tag < 0) faults |= TAGS;
+      }
+      if (faults === 0) {
+        kept[count++] = doc.entry;
+        sessionMin += doc.sessionMin;
+      } else if ((faults & (faults - 1)) !== 0) continue;
+
+      // A document counts for a group when no other group shuts it out.
+      if (faults === 0 || faults === TYPE) types[type]++;
+      if (faults === 0 || faults === STATUS) statuses[status]++;
+      if (faults === 0 || faults === GAME) games[game]++;
+      if (faults === 0 || faults === TAGS) for (let tag = own.length - 1; tag >= 0; tag--) tags[own[tag]]++;
+      if (time >= earliestPeriod && (faults === 0 || faults === WHEN)) {
+        for (let span = 0; span < spans.length; span++) if (time >= spans[span][0] && time < spans[span][1]) periods[span]++;
+      }
+    }
+    return inOrder(kept, sort);
+  }
+
+  const together = sift(matches.together);
+  const apart = sift(matches.apart);
+  return {
+    together,
+    apart,
+    count: together.length + apart.length,
+    sessionMin,
+    counts: {
+      type: (type) => types[ENTRY_TYPES.indexOf(type)],
+      status: (status) => statuses[STATUSES.indexOf(status)],
+      game: (name) => games[gameIds.get(gameKey(name)) ?? -1] ?? 0,
+      tag: (tag) => tags[tagIds.get(tag) ?? -1] ?? 0,
+      period: (period) => periods[PERIODS.indexOf(period)],
+    },
+  };
+}
+
+/** A whole query: hits, order, every count and the total. */
+export function runSearch(catalog: Catalog, filter: Filter, sort: Sort, now: number): Results {
+  return narrow(catalog, matchKeyword(catalog, parseKeyword(filter.keyword)), filter, sort, now);
+}
