@@ -22,7 +22,13 @@ export function backupName(now: number): string {
 }
 
 export function writeBackup(entries: Entry[], settings: Settings, now: number): string {
-  return JSON.stringify({ format: FORMAT, version: VERSION, exportedAt: new Date(now).toISOString(), entries, settings });
+  return JSON.stringify({
+    format: FORMAT,
+    version: VERSION,
+    exportedAt: new Date(now).toISOString(),
+    entries,
+    settings,
+  });
 }
 
 export function checkBackupSize(bytes: number): void {

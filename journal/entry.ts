@@ -7,7 +7,11 @@ export type Status = (typeof STATUSES)[number];
 
 export const LIMITS = { id: 100, title: 80, game: 60, notes: 5000, tags: 10, tag: 24, durationMin: 1440 } as const;
 
-export const DEFAULT_STATUS: Record<EntryType, Status> = { session: "completed", quest: "planned", milestone: "completed" };
+export const DEFAULT_STATUS: Record<EntryType, Status> = {
+  session: "completed",
+  quest: "planned",
+  milestone: "completed",
+};
 
 /** The length in code points, so that an emoji outside the basic plane counts once. */
 export function countCharacters(text: string): number {
@@ -27,7 +31,9 @@ function upTo(limit: number, schema: z.ZodString): z.ZodString {
 }
 
 /** Instants are kept in this one form, in which text order is time order. */
-const utcInstant = z.string().regex(/^[1-9]\d{3}-(0[1-9]|1[0-2])-[0-3]\dT[0-2]\d:[0-5]\d:[0-5]\d\.\d{3}Z$/, "Use a year from 1000 to 9999");
+const utcInstant = z
+  .string()
+  .regex(/^[1-9]\d{3}-(0[1-9]|1[0-2])-[0-3]\dT[0-2]\d:[0-5]\d:[0-5]\d\.\d{3}Z$/, "Use a year from 1000 to 9999");
 
 const dateError = expecting("a real date and time with its zone, like 2026-07-14T19:30:00Z");
 const instant = z

@@ -26,7 +26,8 @@ export function gamesOf(entries: Entry[]): Map<string, Game> {
     const { game: name, createdAt, type, durationMin } = entries[at];
     const key = gameKey(name);
     let game = games.get(key);
-    if (!game) games.set(key, (game = { key, name, namedAt: createdAt, totalMin: 0, sessionCount: 0, loggedAt: createdAt }));
+    if (!game)
+      games.set(key, (game = { key, name, namedAt: createdAt, totalMin: 0, sessionCount: 0, loggedAt: createdAt }));
     if (createdAt <= game.namedAt) {
       game.name = name;
       game.namedAt = createdAt;
@@ -46,5 +47,7 @@ export function shownName(games: Map<string, Game>, spelling: string): string {
 }
 
 export function latestGames(entries: Entry[]): Game[] {
-  return [...gamesOf(entries).values()].sort((a, b) => (a.loggedAt > b.loggedAt ? -1 : a.loggedAt < b.loggedAt ? 1 : 0));
+  return [...gamesOf(entries).values()].sort((a, b) =>
+    a.loggedAt > b.loggedAt ? -1 : a.loggedAt < b.loggedAt ? 1 : 0,
+  );
 }

@@ -31,7 +31,11 @@ export function withoutEntry(entries: Entry[], id: string): Entry[] {
 /** Adds the entry, or replaces the one with its id. */
 export function withEntry(entries: Entry[], entry: Entry): Entry[] {
   const next = withoutEntry(entries, entry.id);
-  next.splice(firstWhere(next, (other) => newestFirst(entry, other) < 0), 0, entry);
+  next.splice(
+    firstWhere(next, (other) => newestFirst(entry, other) < 0),
+    0,
+    entry,
+  );
   return next;
 }
 

@@ -22,7 +22,8 @@ export function planReminders(entries: Entry[], time: string, now: number): Remi
   const { hour, minute } = hourAndMinute(time);
   const dueIn = (days: number): number => new Date(shiftDay(now, days)).setHours(hour, minute);
   const week = WEEK.map((day) => (dueIn(0) > now ? day : day + 1));
-  const hasSession = (day: number): boolean => entriesOn(entries, shiftDay(now, day)).some(({ type }) => type === "session");
+  const hasSession = (day: number): boolean =>
+    entriesOn(entries, shiftDay(now, day)).some(({ type }) => type === "session");
   const quiet = week.filter(hasSession).slice(0, WEEK.length - 1);
   if (quiet.length === 0) return [{ repeat: "daily" }];
 

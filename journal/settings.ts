@@ -15,4 +15,9 @@ export const settingsSchema = z.object(
 
 export type Settings = z.infer<typeof settingsSchema>;
 
-export const DEFAULT_SETTINGS: Settings = { theme: "emerald", autoSave: true, notifications: false, reminderTime: "20:00" };
+export const DEFAULT_SETTINGS: Settings = {
+  theme: "emerald",
+  autoSave: true,
+  notifications: false,
+  reminderTime: "20:00",
+};

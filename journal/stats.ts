@@ -57,5 +57,10 @@ export function statsOf(entries: Entry[]): Stats {
   }
   const completed = Object.values(byType).reduce((sum, tally) => sum + tally.completed, 0);
   const played = [...gamesOf(entries).values()].filter((game) => game.totalMin > 0);
-  return { overall: { completed, total: entries.length }, byType, longestSessions, topGames: played.sort(byPlayTime).slice(0, TOP) };
+  return {
+    overall: { completed, total: entries.length },
+    byType,
+    longestSessions,
+    topGames: played.sort(byPlayTime).slice(0, TOP),
+  };
 }

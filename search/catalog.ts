@@ -57,7 +57,9 @@ function addDoc({ slots, gameIds, tagIds }: Catalog, entry: Entry): Doc {
   const doc: Doc = {
     entry,
     slot: slots.length,
-    text: [fold(entry.title), foldName(entry.game), ...entry.tags.map(foldName), fold(entry.notes)].join(BETWEEN_FIELDS),
+    text: [fold(entry.title), foldName(entry.game), ...entry.tags.map(foldName), fold(entry.notes)].join(
+      BETWEEN_FIELDS,
+    ),
     literal: hasJoiners(lower) ? lower : null,
     time: Date.parse(entry.occurredAt),
     type: ENTRY_TYPES.indexOf(entry.type),

@@ -54,7 +54,7 @@ export class Lexicon {
     let cost = 0;
     let word = 0;
     for (let at = joined.indexOf(piece); at >= 0; at = joined.indexOf(piece, ends[word])) {
-      for (let last = ends.length - 1; word < last; ) {
+      for (let last = ends.length - 1; word < last;) {
         const middle = (word + last) >>> 1;
         if (ends[middle] > at) last = middle;
         else word = middle + 1;

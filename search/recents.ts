@@ -54,7 +54,12 @@ function growsInto(shorter: string, longer: string): boolean {
 const keystrokes = ({ keyword }: Filter): string => fold(keyword).trim().normalize("NFD");
 
 /** Notes that `filter` is on screen. It takes the slot of the search that it refines, or a new one. */
-export function afterShowing({ list, trail: { before, peak } }: Recents, filter: Filter, found: boolean, now: number): Recents {
+export function afterShowing(
+  { list, trail: { before, peak } }: Recents,
+  filter: Filter,
+  found: boolean,
+  now: number,
+): Recents {
   const typed = keystrokes(filter);
   const fullest = peak ? keystrokes(peak) : "";
   const shortened = typed !== "" && typed !== fullest && growsInto(typed, fullest);
@@ -72,8 +77,11 @@ export function afterShowing({ list, trail: { before, peak } }: Recents, filter:
 }
 
 /** Ends the search on `filter` because the player used it: Enter, or opening a result. */
-export function afterUsing({ list, trail }: Recents, filter: Filter, now: number): Recents {
-  return isEmptyFilter(filter) ? { list, trail } : afterApplying(trail.before ?? list, filter, now);
+export function afterUsing(recents: Recents, filter: Filter, found: boolean, now: number): Recents {
+  const shown = afterShowing(recents, filter, found, now);
+  return found && !isEmptyFilter(filter)
+    ? afterApplying(shown.trail.before ?? shown.list, filter, now)
+    : afterLeaving(shown);
 }
 
 export function afterApplying(list: RecentFilter[], filter: Filter, now: number): Recents {

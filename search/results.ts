@@ -42,7 +42,9 @@ function inOrder(entries: Entry[], sort: Sort): Entry[] {
 export function narrow(catalog: Catalog, matches: Matches, filter: Filter, sort: Sort, now: number): Results {
   const { gameIds, tagIds } = catalog;
   const typeFault = ENTRY_TYPES.map((type) => (filter.types.length === 0 || filter.types.includes(type) ? 0 : TYPE));
-  const statusFault = STATUSES.map((status) => (filter.statuses.length === 0 || filter.statuses.includes(status) ? 0 : STATUS));
+  const statusFault = STATUSES.map((status) =>
+    filter.statuses.length === 0 || filter.statuses.includes(status) ? 0 : STATUS,
+  );
   const anyGame = filter.game === null;
   const wantedGame = filter.game === null ? undefined : gameIds.get(gameKey(filter.game));
   const anyTag = filter.tags.length === 0;
@@ -85,7 +87,8 @@ export function narrow(catalog: Catalog, matches: Matches, filter: Filter, sort:
       if (faults === 0 || faults === GAME) games[game]++;
       if (faults === 0 || faults === TAGS) for (let tag = own.length - 1; tag >= 0; tag--) tags[own[tag]]++;
       if (time >= earliestPeriod && (faults === 0 || faults === WHEN)) {
-        for (let span = 0; span < spans.length; span++) if (time >= spans[span][0] && time < spans[span][1]) periods[span]++;
+        for (let span = 0; span < spans.length; span++)
+          if (time >= spans[span][0] && time < spans[span][1]) periods[span]++;
       }
     }
     return inOrder(kept, sort);

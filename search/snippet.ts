@@ -1,5 +1,14 @@
 import type { Entry } from "@/journal/entry";
-import { charactersOf, highlight, joinRanges, rangesByNeedle, runsIn, type Marker, type Range, type Run } from "./highlight";
+import {
+  charactersOf,
+  highlight,
+  joinRanges,
+  rangesByNeedle,
+  runsIn,
+  type Marker,
+  type Range,
+  type Run,
+} from "./highlight";
 
 /** About how many characters of context one line has room for, before and around its matches. */
 const CONTEXT = 16;

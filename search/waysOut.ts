@@ -56,7 +56,9 @@ export function waysOut(catalog: Catalog, filter: Filter, now: number): WayOut[]
   const respelled = (spellings[0] ?? [])
     .slice(0, 4 * MOST_SPELLINGS)
     .flatMap((spelling) => {
-      const keyword = rewritten((piece) => (piece === unknown[0] ? spelling : (spellings[unknown.indexOf(piece)]?.[0] ?? piece)));
+      const keyword = rewritten((piece) =>
+        piece === unknown[0] ? spelling : (spellings[unknown.indexOf(piece)]?.[0] ?? piece),
+      );
       return attempt({ kind: "spelling" }, { keyword });
     })
     .slice(0, MOST_SPELLINGS);
@@ -67,7 +69,9 @@ export function waysOut(catalog: Catalog, filter: Filter, now: number): WayOut[]
   return [
     ...respelled,
     ...loosened,
-    ...(loosened.length === 0 && groups.length > 1 ? attempt({ kind: "allGroups" }, { ...NO_FILTER, keyword: filter.keyword }) : []),
+    ...(loosened.length === 0 && groups.length > 1
+      ? attempt({ kind: "allGroups" }, { ...NO_FILTER, keyword: filter.keyword })
+      : []),
     ...(words.length > 1 && /["“”]/.test(filter.keyword) ? attempt({ kind: "quotes" }, { keyword: unquoted }) : []),
     ...(words.length > 1 ? mendable : []).flatMap((word) =>
       attempt({ kind: "word", word }, { keyword: rewritten((piece) => (piece === word ? "" : piece)) }),

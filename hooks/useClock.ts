@@ -1,0 +1,34 @@
+import { AppState } from "react-native";
+import { create } from "zustand";
+import { dayStart } from "@/journal/days";
+import { useStored } from "./useStored";
+
+const MINUTE_MS = 60_000;
+
+interface Clock {
+  now: number;
+  /** The first instant of the local day. */
+  today: number;
+}
+
+const read = (): Clock => ({ now: Date.now(), today: dayStart(Date.now()) });
+
+export const useClock = create<Clock>(read);
+
+/** Keeps the clock right: on each minute, on return to the app, and when an entry is saved. */
+export function runClock(): () => void {
+  let timer: ReturnType<typeof setTimeout>;
+  const tick = (): void => {
+    clearTimeout(timer);
+    useClock.setState(read());
+    timer = setTimeout(tick, MINUTE_MS - (Date.now() % MINUTE_MS));
+  };
+  tick();
+  const onReturn = AppState.addEventListener("change", (state) => state === "active" && tick());
+  const stopWatching = useStored.subscribe((state, before) => state.entries !== before.entries && tick());
+  return () => {
+    clearTimeout(timer);
+    onReturn.remove();
+    stopWatching();
+  };
+}
