@@ -1,4 +1,15 @@
-const TOKENS = ["accent", "accent-tint", "danger", "danger-tint", "info", "info-tint", "gold", "gold-tint", "dim", "raised"];
+const TOKENS = [
+  "accent",
+  "accent-tint",
+  "danger",
+  "danger-tint",
+  "info",
+  "info-tint",
+  "gold",
+  "gold-tint",
+  "dim",
+  "raised",
+];
 
 /** The tokens get their values from utils/theme.ts. */
 module.exports = {

@@ -1,0 +1,98 @@
+import { useNavigation } from "@react-navigation/native";
+import { Text, View } from "react-native";
+import { useJustSaved } from "@/hooks/useJustSaved";
+import type { Entry } from "@/journal/entry";
+import { highlight, markerFor } from "@/search/highlight";
+import { parseKeyword } from "@/search/keyword";
+import { snippetOf } from "@/search/snippet";
+import { capitalized, clockTime, playTime, shortDate } from "@/utils/text";
+import Badge from "./Badge";
+import Glow from "./Glow";
+import Marked from "./Marked";
+import StatusTag from "./StatusTag";
+import Touch from "./Touch";
+
+interface Props {
+  entry: Entry;
+  /** The spelling of the game to show. */
+  game: string;
+  /** For lists that have no day headers. */
+  dated?: boolean;
+  keyword?: string;
+  onOpen?: () => void;
+}
+
+export default function EntryRow({ entry, game, dated = false, keyword = "", onOpen }: Props) {
+  const navigation = useNavigation();
+  const justSaved = useJustSaved((saved) => saved.id === entry.id);
+  const marker = markerFor(entry, parseKeyword(keyword));
+  const snippet = snippetOf(entry, marker);
+  const titleRuns = highlight(entry.title, marker);
+  const gameRuns = highlight(game, marker);
+  const time = clockTime(entry.occurredAt);
+  const when = dated ? `${shortDate(entry.occurredAt)} · ${time}` : time;
+  const duration = playTime(entry.durationMin);
+  const spoken = [
+    entry.title,
+    game,
+    capitalized(entry.type),
+    entry.status,
+    `duration ${duration}`,
+    when,
+    ...(snippet.length > 0 ? [snippet.map(({ text }) => text).join("")] : []),
+  ];
+
+  const open = (): void => {
+    onOpen?.();
+    navigation.navigate("Detail", { id: entry.id, keyword });
+  };
+
+  // A line that holds a match is never cut short.
+  return (
+    <Touch
+      testID="entry-row"
+      aria-label={spoken.join(", ")}
+      onPress={open}
+      className="gap-1 rounded-3xl bg-white/10 py-2.5 pl-2.5 pr-3.5"
+    >
+      {justSaved && <Glow />}
+      <View className="flex-row items-center gap-3">
+        <Badge type={entry.type} />
+        <View className="flex-1">
+          <View className="flex-row items-center gap-2">
+            <Text
+              numberOfLines={titleRuns.some(({ match }) => match) ? undefined : 2}
+              className="flex-1 text-left text-base font-bold text-white"
+            >
+              <Marked runs={titleRuns} />
+            </Text>
+            <Text className={`font-display text-base ${entry.durationMin > 0 ? "text-white" : "text-dim"}`}>
+              {duration}
+            </Text>
+          </View>
+          <View className="flex-row items-center gap-2">
+            {!dated && <Text className="font-display text-sm text-dim">{when}</Text>}
+            <Text
+              numberOfLines={gameRuns.some(({ match }) => match) ? undefined : 1}
+              className="flex-1 text-left text-sm font-semibold text-dim"
+            >
+              <Marked runs={gameRuns} />
+            </Text>
+            {!dated && <StatusTag status={entry.status} />}
+          </View>
+          {dated && (
+            <View className="flex-row items-center gap-2">
+              <Text className="flex-1 font-display text-sm text-dim">{when}</Text>
+              <StatusTag status={entry.status} />
+            </View>
+          )}
+        </View>
+      </View>
+      {snippet.length > 0 && (
+        <Text testID="snippet" numberOfLines={1} className="pl-1.5 text-left text-sm text-white/80">
+          <Marked runs={snippet} />
+        </Text>
+      )}
+    </Touch>
+  );
+}

@@ -1,0 +1,17 @@
+import type { ComponentProps } from "react";
+import Glyph from "./Glyph";
+import Touch from "./Touch";
+
+interface Props extends ComponentProps<typeof Glyph> {
+  label: string;
+  onPress: () => void;
+  testID?: string;
+}
+
+export default function IconButton({ label, onPress, testID, ...glyph }: Props) {
+  return (
+    <Touch aria-label={label} onPress={onPress} testID={testID} className="items-center justify-center rounded-full">
+      <Glyph {...glyph} />
+    </Touch>
+  );
+}

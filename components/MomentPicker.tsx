@@ -1,0 +1,23 @@
+import DateTimePicker from "@react-native-community/datetimepicker";
+import { View } from "react-native";
+import { usePalette } from "@/hooks/useSettings";
+import type { MomentPickerProps } from "@/types/pickers";
+
+/** iOS: the system's compact picker, which opens its own calendar and wheels. */
+export default function MomentPicker({ label, mode, value, onChange, testID }: MomentPickerProps) {
+  const { accent } = usePalette();
+  return (
+    <View className="min-h-12 flex-row items-center">
+      <DateTimePicker
+        accessibilityLabel={label}
+        testID={testID}
+        mode={mode}
+        display="compact"
+        themeVariant="dark"
+        accentColor={accent}
+        value={value}
+        onValueChange={(_, picked) => onChange(picked)}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,33 @@
+import { format } from "date-fns/format";
+import { isValid } from "date-fns/isValid";
+import { parseISO } from "date-fns/parseISO";
+import { useState } from "react";
+import type { MomentPickerProps } from "@/types/pickers";
+
+const FIELDS = {
+  date: { type: "date", pattern: "yyyy-MM-dd", max: "9999-12-31", day: "" },
+  // Any day without a clock change would do.
+  time: { type: "time", pattern: "HH:mm", max: undefined, day: "2001-01-15T" },
+  datetime: { type: "datetime-local", pattern: "yyyy-MM-dd'T'HH:mm", max: "9999-12-31T23:59", day: "" },
+};
+
+/** The browser's own date and time field. While it has the focus it shows what is typed, even a half date. */
+export default function MomentPicker({ label, mode, value, onChange, testID }: MomentPickerProps) {
+  const { type, pattern, max, day } = FIELDS[mode];
+  const [typed, setTyped] = useState<string | null>(null);
+  return (
+    <input
+      aria-label={label}
+      data-testid={testID}
+      type={type}
+      max={max}
+      value={typed ?? (isValid(value) ? format(value, pattern) : "")}
+      onChange={({ target }) => {
+        setTyped(target.value);
+        onChange(parseISO(target.value && day + target.value));
+      }}
+      onBlur={() => setTyped(null)}
+      className="min-h-12 w-full min-w-0 rounded-2xl border-2 border-transparent bg-white/10 px-4 font-sans text-[17px] font-semibold text-white outline-none focus-within:border-accent"
+    />
+  );
+}

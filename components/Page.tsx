@@ -1,0 +1,36 @@
+import type { ReactNode } from "react";
+import { KeyboardAvoidingView, Platform, Text, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+interface Props {
+  title: string;
+  left?: ReactNode;
+  right?: ReactNode;
+  /** iOS shows a modal as a card that starts below the status bar. */
+  modal?: boolean;
+  children: ReactNode;
+}
+
+/** A screen's frame. Android shrinks it for the keyboard; on iOS each scroll view makes room itself. */
+export default function Page({ title, left, right, modal = false, children }: Props) {
+  const { top } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView behavior="padding" enabled={Platform.OS === "android"} className="flex-1 bg-black">
+      <View className="border-b-2 border-white/10" style={{ paddingTop: modal && Platform.OS === "ios" ? 4 : top }}>
+        <View className="min-h-14 flex-row items-center px-2">
+          <View className="min-w-20 flex-1 flex-row">{left}</View>
+          <Text
+            role="heading"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            className="shrink font-display text-2xl text-white"
+          >
+            {title}
+          </Text>
+          <View className="min-w-20 flex-1 flex-row justify-end">{right}</View>
+        </View>
+      </View>
+      {children}
+    </KeyboardAvoidingView>
+  );
+}

@@ -1,0 +1,30 @@
+import { Text, View } from "react-native";
+import Touch from "./Touch";
+
+interface Props<Option extends string> {
+  label: string;
+  options: readonly Option[];
+  value: Option;
+  nameOf: (option: Option) => string;
+  onChange: (option: Option) => void;
+}
+
+export default function Segments<Option extends string>({ label, options, value, nameOf, onChange }: Props<Option>) {
+  return (
+    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap rounded-2xl bg-white/10">
+      {options.map((option) => (
+        <Touch
+          key={option}
+          role="radio"
+          aria-checked={option === value}
+          onPress={() => onChange(option)}
+          className={`grow items-center justify-center rounded-2xl px-2 ${option === value ? "bg-accent" : ""}`}
+        >
+          <Text className={`text-base font-bold ${option === value ? "text-black" : "text-white"}`}>
+            {nameOf(option)}
+          </Text>
+        </Touch>
+      ))}
+    </View>
+  );
+}

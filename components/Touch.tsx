@@ -1,0 +1,26 @@
+import { Pressable, type PressableProps } from "react-native";
+import { haptics } from "@/services/haptics";
+import { pressOnSpace } from "@/utils/spaceKey";
+
+export interface TouchProps extends Omit<PressableProps, "onPress" | "role"> {
+  onPress: () => void;
+  role?: "button" | "checkbox" | "radio" | "tab" | "switch";
+}
+
+/** Everything that can be tapped: thumb-sized, dimmed while pressed, and with a tick when it makes a selection. */
+export default function Touch({ onPress, role = "button", className = "", ...props }: TouchProps) {
+  const selects = role !== "button";
+  const press = (): void => {
+    if (selects) haptics.tick();
+    onPress();
+  };
+  return (
+    <Pressable
+      role={role}
+      onPress={press}
+      className={`min-h-11 min-w-11 active:opacity-60 ${className}`}
+      {...(selects && pressOnSpace(press))}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactNode } from "react";
+import { Text, View } from "react-native";
+import FieldError from "./FieldError";
+
+interface Props {
+  label: string;
+  hint?: string;
+  error?: string;
+  /** Each new value shakes the error. */
+  refusals?: number;
+  onPlaced?: (y: number) => void;
+  children: ReactNode;
+}
+
+export default function Field({ label, hint, error, refusals = 0, onPlaced, children }: Props) {
+  return (
+    <View className="gap-1.5" onLayout={({ nativeEvent }) => onPlaced?.(nativeEvent.layout.y)}>
+      <View className="flex-row justify-between gap-2">
+        <Text className="text-sm font-bold text-white">{label}</Text>
+        {hint !== undefined && <Text className="shrink text-sm font-semibold text-dim">{hint}</Text>}
+      </View>
+      {children}
+      {error !== undefined && <FieldError key={refusals} error={error} shake={refusals > 0} />}
+    </View>
+  );
+}

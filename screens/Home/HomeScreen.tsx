@@ -1,0 +1,95 @@
+import { useNavigation } from "@react-navigation/native";
+import Clock from "lucide-react-native/icons/clock";
+import Flame from "lucide-react-native/icons/flame";
+import ScrollText from "lucide-react-native/icons/scroll-text";
+import Settings from "lucide-react-native/icons/settings";
+import { Text, View } from "react-native";
+import Card from "@/components/Card";
+import EntryRow from "@/components/EntryRow";
+import Figure from "@/components/Figure";
+import FirstEntryPrompt from "@/components/FirstEntryPrompt";
+import Glyph from "@/components/Glyph";
+import IconButton from "@/components/IconButton";
+import Page from "@/components/Page";
+import PageScroll from "@/components/PageScroll";
+import Section from "@/components/Section";
+import Touch from "@/components/Touch";
+import { useEntries, useToday } from "@/hooks/useOnScreen";
+import { gamesOf, shownName } from "@/journal/games";
+import { dashboardOf } from "@/journal/stats";
+import { playTime } from "@/utils/text";
+import NewEntryButton from "./NewEntryButton";
+
+const PREVIEW = 5;
+
+export default function HomeScreen() {
+  const navigation = useNavigation();
+  const entries = useEntries();
+  const today = useToday();
+  const { todaysEntries, todayMin, activeQuests, streak } = dashboardOf(entries, today);
+  const seeAll = (): void => navigation.navigate("Tabs", { screen: "Timeline", params: { todayRequest: Date.now() } });
+
+  return (
+    <Page
+      title="Home"
+      right={
+        <IconButton
+          icon={Settings}
+          label="Settings"
+          testID="open-settings"
+          onPress={() => navigation.navigate("Settings")}
+        />
+      }
+    >
+      <PageScroll>
+        <View className="flex-row flex-wrap gap-2">
+          <View className="w-full">
+            <Figure
+              testID="today-play-time"
+              value={playTime(todayMin)}
+              label="Played today"
+              icon={<Glyph icon={Clock} color="accent" />}
+            />
+          </View>
+          <View className="flex-1">
+            <Figure
+              testID="active-quests"
+              value={activeQuests}
+              label="Active quests"
+              icon={<Glyph icon={ScrollText} color="info" />}
+            />
+          </View>
+          <View className="flex-1">
+            <Figure testID="streak" value={streak} label="Day streak" icon={<Glyph icon={Flame} color="gold" />} />
+          </View>
+        </View>
+        {entries.length === 0 ? (
+          <FirstEntryPrompt />
+        ) : (
+          <Section
+            title="Today"
+            action={
+              <Touch onPress={seeAll} className="justify-center pl-4">
+                <Text className="text-base font-bold text-accent">See all</Text>
+              </Touch>
+            }
+          >
+            {todaysEntries.slice(0, PREVIEW).map((entry) => (
+              <EntryRow key={entry.id} entry={entry} game={shownName(gamesOf(entries), entry.game)} />
+            ))}
+            {todaysEntries.length === 0 && (
+              <Card>
+                <Text className="text-center text-base font-semibold text-dim">
+                  Nothing logged today. Tap + after you play.
+                </Text>
+              </Card>
+            )}
+          </Section>
+        )}
+        {/* Room for the last row to scroll clear of the floating button. */}
+        <View className="h-16" />
+      </PageScroll>
+      <NewEntryButton />
+    </Page>
+  );
+}

@@ -1,0 +1,66 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { Text, View } from "react-native";
+import Badge from "@/components/Badge";
+import FirstEntryPrompt from "@/components/FirstEntryPrompt";
+import Page from "@/components/Page";
+import PageScroll from "@/components/PageScroll";
+import RowList from "@/components/RowList";
+import Segments from "@/components/Segments";
+import Touch from "@/components/Touch";
+import { useEntries, useNow } from "@/hooks/useOnScreen";
+import { startSearch } from "@/hooks/useRecents";
+import { libraryOf, type GameSummary, type LibraryOrder } from "@/journal/library";
+import { counted, playTime, shortDate } from "@/utils/text";
+
+const ORDERS: LibraryOrder[] = ["time", "name"];
+const orderName = (order: LibraryOrder): string => (order === "time" ? "Play time" : "Name");
+
+export default function LibraryScreen() {
+  const navigation = useNavigation();
+  const [order, setOrder] = useState<LibraryOrder>("time");
+  const entries = useEntries();
+  const now = useNow();
+  const games = libraryOf(entries, now, order);
+
+  const renderItem = ({ item: { name, totalMin, sessionCount, lastPlayedAt } }: { item: GameSummary }) => (
+    <Touch
+      testID="library-row"
+      onPress={() => {
+        startSearch({ game: name });
+        navigation.navigate("Tabs", { screen: "Search" });
+      }}
+      className="mb-2 flex-row items-center gap-3 rounded-3xl bg-white/10 py-2.5 pl-2.5 pr-3.5"
+    >
+      <Badge type="session" />
+      <View className="flex-1">
+        <View className="flex-row items-center gap-2">
+          <Text className="flex-1 text-left text-base font-bold text-white">{name}</Text>
+          <Text className="font-display text-base text-white">{playTime(totalMin)}</Text>
+        </View>
+        <Text className="text-left text-sm font-semibold text-dim">
+          {counted(sessionCount, "session")} ·{" "}
+          {lastPlayedAt ? `Last played ${shortDate(lastPlayedAt)}` : "Not played yet"}
+        </Text>
+      </View>
+    </Touch>
+  );
+
+  return (
+    <Page title="Library">
+      {games.length === 0 ? (
+        <PageScroll>
+          <FirstEntryPrompt title="No games yet — log your first session" />
+        </PageScroll>
+      ) : (
+        <>
+          <View className="p-4">
+            <Segments label="Sort by" options={ORDERS} value={order} nameOf={orderName} onChange={setOrder} />
+          </View>
+          {/* A new order is a new list, which starts at its top. */}
+          <RowList key={order} data={games} renderItem={renderItem} keyExtractor={({ key }) => key} />
+        </>
+      )}
+    </Page>
+  );
+}

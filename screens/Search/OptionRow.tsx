@@ -1,0 +1,32 @@
+import Check from "lucide-react-native/icons/check";
+import { Text } from "react-native";
+import Glyph from "@/components/Glyph";
+import Touch, { type TouchProps } from "@/components/Touch";
+import { entryCount } from "@/utils/text";
+
+interface Props extends Pick<TouchProps, "role" | "onPress"> {
+  name: string;
+  count?: number;
+  checked?: boolean;
+}
+
+export default function OptionRow({ name, count, checked, role, onPress }: Props) {
+  const [box, text] = checked
+    ? ["border-accent bg-accent", "text-black"]
+    : count === 0
+      ? ["border-white/10", "text-white/50"]
+      : ["border-transparent bg-white/10", "text-white"];
+  return (
+    <Touch
+      role={role}
+      aria-checked={checked}
+      aria-label={count === undefined ? name : `${name}, ${entryCount(count)}`}
+      onPress={onPress}
+      className={`mb-2 flex-row items-center gap-2 rounded-2xl border px-4 py-3 ${box}`}
+    >
+      <Text className={`flex-1 text-left text-base font-bold ${text}`}>{name}</Text>
+      {checked && <Glyph icon={Check} color="page" size={20} />}
+      {count !== undefined && <Text className={`font-display text-base ${text}`}>{count}</Text>}
+    </Touch>
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactNode } from "react";
+import { KeyboardAvoidingView, Modal, Pressable, Text, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import ActionButton from "@/components/ActionButton";
+import ThemeScope from "@/components/ThemeScope";
+
+interface Props {
+  title: string;
+  /** Takes all the height that it can, so that narrowing a list does not move it. */
+  tall?: boolean;
+  onClose: () => void;
+  onDone?: () => void;
+  children: ReactNode;
+}
+
+export default function Sheet({ title, tall = false, onClose, onDone = onClose, children }: Props) {
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <ThemeScope>
+        <KeyboardAvoidingView behavior="padding" className="flex-1 bg-black/70">
+          <View onAccessibilityEscape={onClose} className="flex-1 flex-col-reverse">
+            <View
+              className={`w-full self-center rounded-t-[32px] border-2 border-b-0 border-white/10 bg-black web:max-w-[480px] ${tall ? "flex-1" : "shrink"}`}
+              style={{ paddingBottom: bottom }}
+            >
+              <View className="flex-row items-center justify-between p-4">
+                <Text role="heading" className="pl-1 font-display text-2xl text-white">
+                  {title}
+                </Text>
+                <ActionButton label="Done" onPress={onDone} />
+              </View>
+              {children}
+            </View>
+            <Pressable
+              accessible={false}
+              tabIndex={-1}
+              onPress={onClose}
+              className={tall ? "" : "grow"}
+              style={{ height: top + 48 }}
+            />
+          </View>
+        </KeyboardAvoidingView>
+      </ThemeScope>
+    </Modal>
+  );
+}

@@ -1,0 +1,46 @@
+import { parseISO } from "date-fns/parseISO";
+import { activeGroups, type Filter, type Group, type Period, type When } from "@/search/filter";
+import type { WayOut } from "@/search/waysOut";
+import { capitalized, shortDate } from "@/utils/text";
+
+const PERIOD_NAMES: Record<Period, string> = {
+  today: "Today",
+  last7: "Last 7 days",
+  last30: "Last 30 days",
+  thisYear: "This year",
+};
+
+export function whenLabel(when: When): string {
+  if (typeof when === "string") return PERIOD_NAMES[when];
+  return [...new Set([when.from, when.to])].map((day) => shortDate(parseISO(day))).join(" – ");
+}
+
+/** What one group of a filter is set to. */
+export function groupLabel(filter: Filter, group: Group): string {
+  if (group === "game") return filter.game ?? "";
+  if (group === "when") return filter.when ? whenLabel(filter.when) : "";
+  return filter[group].map((choice) => (group === "tags" ? `#${choice}` : capitalized(choice))).join(", ");
+}
+
+export function filterLabel(filter: Filter): string {
+  return [filter.keyword, ...activeGroups(filter).map((group) => groupLabel(filter, group))]
+    .filter(Boolean)
+    .join(" · ");
+}
+
+export function wayOutLabel(way: WayOut, fruitless: Filter): string {
+  switch (way.kind) {
+    case "spelling":
+      return `Search for “${way.filter.keyword}”`;
+    case "group":
+      return `Without ${groupLabel(fruitless, way.group)}`;
+    case "allGroups":
+      return "The keyword alone";
+    case "quotes":
+      return "Without the quotes";
+    case "word":
+      return `Without “${way.word}”`;
+    case "keyword":
+      return "Without the keyword";
+  }
+}

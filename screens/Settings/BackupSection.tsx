@@ -1,0 +1,58 @@
+import { useState } from "react";
+import { Text, View } from "react-native";
+import ActionButton from "@/components/ActionButton";
+import Bar from "@/components/Bar";
+import Card from "@/components/Card";
+import Notice from "@/components/Notice";
+import { useExport } from "@/hooks/useExport";
+import { importBackup, type Outcome, type Progress } from "./importBackup";
+
+export default function BackupSection() {
+  const { exporting, exportBackup } = useExport();
+  const [progress, setProgress] = useState<Progress | null>(null);
+  const [outcome, setOutcome] = useState<Outcome | null>(null);
+  const [importing, setImporting] = useState(false);
+
+  async function runImport(): Promise<void> {
+    setOutcome(null);
+    setImporting(true);
+    setOutcome(await importBackup(setProgress));
+    setProgress(null);
+    setImporting(false);
+  }
+
+  // Messages come above the buttons, where the player is already looking.
+  return (
+    <Card>
+      <Text className="text-sm font-semibold text-dim">
+        Your journal is on this device only. Export it to keep a copy or to move to a new phone.
+      </Text>
+      {progress && (
+        <Bar
+          testID="import-progress"
+          label={progress.step}
+          figure={`${progress.percent}%`}
+          share={progress.percent / 100}
+        />
+      )}
+      {outcome && <Notice testID="import-result" {...outcome} />}
+      <View className="flex-row gap-2">
+        <ActionButton
+          testID="export-backup"
+          label="Export"
+          className="flex-1"
+          disabled={exporting || progress !== null}
+          onPress={exportBackup}
+        />
+        <ActionButton
+          testID="import-backup"
+          label="Import"
+          tone="quiet"
+          className="flex-1"
+          disabled={importing}
+          onPress={runImport}
+        />
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,70 @@
+import { isValid } from "date-fns/isValid";
+import { useState } from "react";
+import { Linking, Text, View } from "react-native";
+import ActionButton from "@/components/ActionButton";
+import MomentPicker from "@/components/MomentPicker";
+import Notice from "@/components/Notice";
+import { changeSettings, useSettings } from "@/hooks/useSettings";
+import { hourAndMinute } from "@/journal/reminders";
+import { scheduler } from "@/services/scheduler";
+import { clockTime } from "@/utils/text";
+import SwitchRow from "./SwitchRow";
+
+export default function Reminders() {
+  const { notifications, reminderTime } = useSettings();
+  const [asking, setAsking] = useState(false);
+  const [refused, setRefused] = useState(false);
+  const { hour, minute } = hourAndMinute(reminderTime);
+
+  async function turn(on: boolean): Promise<void> {
+    setAsking(on);
+    const allowed = on && (await scheduler.requestPermission().catch(() => false));
+    await changeSettings({ notifications: allowed });
+    setRefused(on && !allowed);
+    setAsking(false);
+  }
+
+  return (
+    <>
+      <SwitchRow
+        label="Notifications"
+        detail="A daily reminder, skipped once you've logged a session."
+        value={notifications || asking}
+        onChange={turn}
+      />
+      {refused &&
+        (scheduler.available ? (
+          <Notice
+            tone="info"
+            title="Notifications aren't allowed"
+            detail="Allow notifications for this app in system settings, then turn the switch on again."
+          >
+            <ActionButton
+              label="Open system settings"
+              tone="quiet"
+              className="mt-2"
+              onPress={() => Linking.openSettings()}
+            />
+          </Notice>
+        ) : (
+          <Notice
+            tone="info"
+            title="Reminders need the phone app"
+            detail="A browser can't remind you. On your phone, allow notifications for this app in system settings."
+          />
+        ))}
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <Text className="text-base font-bold text-white">Reminder time</Text>
+        <View>
+          {/* Any day without a clock change would do. */}
+          <MomentPicker
+            label="Reminder time"
+            mode="time"
+            value={new Date(2001, 0, 15, hour, minute)}
+            onChange={(time) => isValid(time) && changeSettings({ reminderTime: clockTime(time) })}
+          />
+        </View>
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import { Text } from "react-native";
+import { expo } from "@/app.json";
+import BackButton from "@/components/BackButton";
+import Card from "@/components/Card";
+import Page from "@/components/Page";
+import PageScroll from "@/components/PageScroll";
+import Section from "@/components/Section";
+import { changeSettings, useSettings } from "@/hooks/useSettings";
+import BackupSection from "./BackupSection";
+import ClearHistory from "./ClearHistory";
+import Reminders from "./Reminders";
+import SwitchRow from "./SwitchRow";
+import ThemeChoice from "./ThemeChoice";
+
+export default function SettingsScreen() {
+  const { autoSave } = useSettings();
+  return (
+    <Page title="Settings" left={<BackButton />}>
+      <PageScroll>
+        <Section title="Theme">
+          <ThemeChoice />
+        </Section>
+        <Section title="Logging">
+          <Card>
+            <SwitchRow
+              label="Auto-save"
+              detail="Keeps a draft while you type."
+              value={autoSave}
+              onChange={(on) => changeSettings({ autoSave: on })}
+            />
+            <Reminders />
+          </Card>
+        </Section>
+        <Section title="Your data">
+          <BackupSection />
+          <ClearHistory />
+        </Section>
+        <Text className="text-center text-sm font-semibold text-dim">
+          {expo.name} · Version {expo.version}
+        </Text>
+      </PageScroll>
+    </Page>
+  );
+}

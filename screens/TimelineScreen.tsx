@@ -1,0 +1,91 @@
+import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
+import { useScrollToTop } from "@react-navigation/native";
+import type { FlashListRef } from "@shopify/flash-list";
+import { format } from "date-fns/format";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { Text, View } from "react-native";
+import EntryRow from "@/components/EntryRow";
+import FirstEntryPrompt from "@/components/FirstEntryPrompt";
+import Page from "@/components/Page";
+import PageScroll from "@/components/PageScroll";
+import RowList from "@/components/RowList";
+import { useGrowingLimit } from "@/hooks/useGrowingLimit";
+import { useEntries, useToday } from "@/hooks/useOnScreen";
+import { shiftDay } from "@/journal/days";
+import { gamesOf, shownName } from "@/journal/games";
+import { firstBefore } from "@/journal/order";
+import { withHeaders, type TimelineItem } from "@/journal/timeline";
+import type { TabParams } from "@/types/navigation";
+import { dayHeading } from "@/utils/text";
+
+const keyOf = (item: TimelineItem): string =>
+  item.kind === "entry" ? `entry ${item.entry.id}` : `${item.kind} ${item.start}`;
+const kindOf = (item: TimelineItem): string => item.kind;
+
+export default function TimelineScreen({ route }: BottomTabScreenProps<TabParams, "Timeline">) {
+  const entries = useEntries();
+  const today = useToday();
+  const list = useRef<FlashListRef<TimelineItem>>(null);
+  const [loaded, setLoaded] = useState(false);
+  useScrollToTop(list);
+
+  // The rows always reach today, however many lie in the future.
+  const upcoming = firstBefore(entries, shiftDay(today, 1));
+  const { limit, grow } = useGrowingLimit(entries.length - upcoming);
+  const items = withHeaders(entries.slice(0, upcoming + limit));
+
+  const todayRequest = route.params?.todayRequest;
+  const scrollToToday = useEffectEvent(() => {
+    const index = items.findIndex(
+      (item) => item.kind !== "entry" && item.start <= today && (item.kind === "day" || upcoming === 0),
+    );
+    if (index < 0) list.current?.scrollToEnd({ animated: false });
+    else void list.current?.scrollToIndex({ index, animated: false });
+  });
+  useEffect(() => {
+    if (loaded && todayRequest !== undefined) scrollToToday();
+  }, [loaded, todayRequest]);
+
+  const renderItem = ({ item }: { item: TimelineItem }) => {
+    if (item.kind === "entry") {
+      return (
+        <View className="pb-2">
+          <EntryRow entry={item.entry} game={shownName(gamesOf(entries), item.entry.game)} />
+        </View>
+      );
+    }
+    return item.kind === "month" ? (
+      <Text role="heading" aria-level={2} className="pt-4 font-display text-xl text-white">
+        {format(item.start, "MMMM yyyy")}
+      </Text>
+    ) : (
+      <Text
+        role="heading"
+        aria-level={3}
+        className={`py-2 text-sm font-bold ${item.start === today ? "text-accent" : "text-dim"}`}
+      >
+        {dayHeading(item.start, today)}
+      </Text>
+    );
+  };
+
+  return (
+    <Page title="Timeline">
+      {entries.length === 0 ? (
+        <PageScroll>
+          <FirstEntryPrompt />
+        </PageScroll>
+      ) : (
+        <RowList
+          ref={list}
+          data={items}
+          renderItem={renderItem}
+          keyExtractor={keyOf}
+          getItemType={kindOf}
+          onEndReached={grow}
+          onLoad={() => setLoaded(true)}
+        />
+      )}
+    </Page>
+  );
+}
