@@ -10,6 +10,7 @@ import SettingsScreen from "@/screens/Settings/SettingsScreen";
 import StatsScreen from "@/screens/StatsScreen";
 import TimelineScreen from "@/screens/TimelineScreen";
 import type { StackParams, TabParams } from "@/types/navigation";
+import { presentation, screenLayout } from "./stacking";
 import TabBar from "./TabBar";
 
 const Tab = createBottomTabNavigator<TabParams>();
@@ -21,7 +22,12 @@ const APP_TITLE_ONLY = { enabled: false };
 
 function Tabs() {
   return (
-    <Tab.Navigator screenOptions={NO_HEADER} backBehavior="history" tabBar={(props) => <TabBar {...props} />}>
+    <Tab.Navigator
+      screenLayout={screenLayout}
+      screenOptions={NO_HEADER}
+      backBehavior="history"
+      tabBar={(props) => <TabBar {...props} />}
+    >
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Timeline" component={TimelineScreen} />
       <Tab.Screen name="Search" component={SearchScreen} />
@@ -34,11 +40,11 @@ function Tabs() {
 export default function Navigator() {
   return (
     <NavigationContainer theme={DarkTheme} documentTitle={APP_TITLE_ONLY}>
-      <Stack.Navigator screenOptions={NO_HEADER}>
+      <Stack.Navigator screenLayout={screenLayout} screenOptions={{ ...NO_HEADER, ...presentation.page }}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Detail" component={DetailScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
-        <Stack.Screen name="Editor" component={EditorScreen} options={{ presentation: "modal" }} />
+        <Stack.Screen name="Editor" component={EditorScreen} options={presentation.modal} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -21,12 +21,12 @@ export default function Chip({ text, label, active = false, icon, onPress, remov
   const color = active ? "page" : "text";
   const padding = remove ? "pl-4" : "px-4";
   const name = (
-    <Text numberOfLines={1} className={`shrink text-sm font-bold ${active ? "text-black" : "text-white"}`}>
+    <Text numberOfLines={1} className={`max-w-96 shrink text-sm font-bold ${active ? "text-black" : "text-white"}`}>
       {text}
     </Text>
   );
   return (
-    <View className={`max-w-72 flex-row items-center rounded-full ${active ? "bg-accent" : "bg-white/10"}`}>
+    <View className={`max-w-full flex-row items-center rounded-full ${active ? "bg-accent" : "bg-white/10"}`}>
       {onPress ? (
         <Touch
           onPress={onPress}

@@ -82,7 +82,7 @@ export default function EntryRow({ entry, game, dated = false, keyword = "", onO
           </View>
           {dated && (
             <View className="flex-row items-center gap-2">
-              <Text className="flex-1 font-display text-sm text-dim">{when}</Text>
+              <Text className="flex-1 font-display text-xs text-dim">{when}</Text>
               <StatusTag status={entry.status} />
             </View>
           )}

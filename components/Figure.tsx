@@ -11,12 +11,12 @@ interface Props {
 /** A card with one big number. Several share a row, and wrap when they do not fit. */
 export default function Figure({ value, label, icon, testID }: Props) {
   return (
-    <View accessible className="grow items-center gap-1 rounded-3xl bg-white/10 px-2 py-4">
+    <View accessible className="min-w-[30%] grow items-center gap-1 rounded-3xl bg-white/10 px-1.5 py-4">
       {icon}
       <Text testID={testID} className="font-display text-3xl text-white">
         {value}
       </Text>
-      <Text className="text-sm font-semibold text-dim">{label}</Text>
+      <Text className="text-xs font-bold text-dim">{label}</Text>
     </View>
   );
 }

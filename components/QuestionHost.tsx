@@ -11,13 +11,11 @@ export default function QuestionHost() {
     const buttons: AlertButton[] = [
       { text: dismiss, style: "cancel", onPress: () => answer(null) },
       // Android gives the last button the main place.
-      ...[...choices]
-        .reverse()
-        .map(({ id, label, destructive }): AlertButton => ({
-          text: label,
-          style: destructive ? "destructive" : "default",
-          onPress: () => answer(id),
-        })),
+      ...[...choices].reverse().map(({ id, label, destructive }): AlertButton => ({
+        text: label,
+        style: destructive ? "destructive" : "default",
+        onPress: () => answer(id),
+      })),
     ];
     Alert.alert(title, message, buttons, {
       cancelable: true,

@@ -11,16 +11,20 @@ interface Props<Option extends string> {
 
 export default function Segments<Option extends string>({ label, options, value, nameOf, onChange }: Props<Option>) {
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap rounded-2xl bg-white/10">
+    <View role="radiogroup" aria-label={label} className="flex-row rounded-2xl bg-white/10">
       {options.map((option) => (
         <Touch
           key={option}
           role="radio"
           aria-checked={option === value}
           onPress={() => onChange(option)}
-          className={`grow items-center justify-center rounded-2xl px-2 ${option === value ? "bg-accent" : ""}`}
+          className={`flex-1 items-center justify-center rounded-2xl px-1 ${option === value ? "bg-accent" : ""}`}
         >
-          <Text className={`text-base font-bold ${option === value ? "text-black" : "text-white"}`}>
+          <Text
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            className={`text-base font-bold ${option === value ? "text-black" : "text-white"}`}
+          >
             {nameOf(option)}
           </Text>
         </Touch>

@@ -38,10 +38,12 @@ export default function LibraryScreen() {
           <Text className="flex-1 text-left text-base font-bold text-white">{name}</Text>
           <Text className="font-display text-base text-white">{playTime(totalMin)}</Text>
         </View>
-        <Text className="text-left text-sm font-semibold text-dim">
-          {counted(sessionCount, "session")} ·{" "}
-          {lastPlayedAt ? `Last played ${shortDate(lastPlayedAt)}` : "Not played yet"}
-        </Text>
+        <View className="flex-row flex-wrap justify-between gap-x-2">
+          <Text className="text-sm font-semibold text-dim">{counted(sessionCount, "session")}</Text>
+          <Text className="text-sm font-semibold text-dim">
+            {lastPlayedAt ? `Last played ${shortDate(lastPlayedAt)}` : "Not played yet"}
+          </Text>
+        </View>
       </View>
     </Touch>
   );

@@ -53,7 +53,7 @@ export default function EntryFields({ entry, game, keyword }: { entry: Entry; ga
       onLayout={measure("view", ({ height }) => height)}
       contentContainerClassName="gap-4 p-4"
     >
-      <View className="flex-row items-center gap-3">
+      <View className="flex-row gap-3">
         <Badge type={entry.type} />
         <View className="flex-1">
           <Text selectable className="text-left text-2xl font-bold text-white">

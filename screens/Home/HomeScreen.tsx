@@ -43,25 +43,19 @@ export default function HomeScreen() {
     >
       <PageScroll>
         <View className="flex-row flex-wrap gap-2">
-          <View className="w-full">
-            <Figure
-              testID="today-play-time"
-              value={playTime(todayMin)}
-              label="Played today"
-              icon={<Glyph icon={Clock} color="accent" />}
-            />
-          </View>
-          <View className="flex-1">
-            <Figure
-              testID="active-quests"
-              value={activeQuests}
-              label="Active quests"
-              icon={<Glyph icon={ScrollText} color="info" />}
-            />
-          </View>
-          <View className="flex-1">
-            <Figure testID="streak" value={streak} label="Day streak" icon={<Glyph icon={Flame} color="gold" />} />
-          </View>
+          <Figure
+            testID="today-play-time"
+            value={playTime(todayMin)}
+            label="Played today"
+            icon={<Glyph icon={Clock} color="accent" />}
+          />
+          <Figure
+            testID="active-quests"
+            value={activeQuests}
+            label="Active quests"
+            icon={<Glyph icon={ScrollText} color="info" />}
+          />
+          <Figure testID="streak" value={streak} label="Day streak" icon={<Glyph icon={Flame} color="gold" />} />
         </View>
         {entries.length === 0 ? (
           <FirstEntryPrompt />

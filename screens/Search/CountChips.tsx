@@ -38,7 +38,7 @@ export default function CountChips<Option extends string>({
             aria-label={count === undefined ? capitalized(option) : `${capitalized(option)}, ${entryCount(count)}`}
             testID={`chip-${group}-${option}`}
             onPress={() => onChange(toggled(chosen, option))}
-            className={`grow items-center justify-center rounded-full border px-1.5 ${box}`}
+            className={`grow items-center justify-center rounded-full border px-1 ${box}`}
           >
             <Text className={`text-sm font-bold ${name}`}>{capitalized(option)}</Text>
             <Text className={`font-display text-xs ${figure}`}>{count ?? "–"}</Text>

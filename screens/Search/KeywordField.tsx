@@ -28,6 +28,7 @@ export default function KeywordField({ onSubmit }: { onSubmit: () => void }) {
           enterKeyHint="search"
           autoCapitalize="none"
           autoCorrect={false}
+          spellCheck={false}
           maxLength={KEYWORD_LIMIT}
           className="pl-11 pr-11"
           value={typed}

@@ -2,10 +2,10 @@ import type { FlashListRef } from "@shopify/flash-list";
 import { useRef, useState } from "react";
 import { Text, View } from "react-native";
 import RowList from "@/components/RowList";
+import Sheet from "@/components/Sheet";
 import TextBox from "@/components/TextBox";
 import { narrowByName } from "@/search/names";
 import OptionRow from "./OptionRow";
-import Sheet from "./Sheet";
 
 interface Option {
   name: string;

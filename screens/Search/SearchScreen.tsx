@@ -14,6 +14,7 @@ import NoResults from "./NoResults";
 import RecentFilters from "./RecentFilters";
 import ResultList from "./ResultList";
 import SheetFilters from "./SheetFilters";
+import SortButton from "./SortButton";
 import Summary from "./Summary";
 import { useResults, type Query } from "./useResults";
 
@@ -31,35 +32,34 @@ export default function SearchScreen() {
   return (
     <Page
       title="Search"
+      left={<SortButton sort={sort} />}
       right={
         !unfiltered && (
           <Touch aria-label="Reset search" onPress={() => changeFilter(NO_FILTER)} className="justify-center px-2">
-            <Text className="text-base font-bold text-accent">Reset</Text>
+            <Text className="text-sm font-bold text-accent">Reset</Text>
           </Touch>
         )
       }
     >
-      <View className="px-4 pt-2">
-        <View className="gap-1">
-          <KeywordField onSubmit={() => submit(query)} />
-          <RecentFilters />
-          <CountChips
-            group="type"
-            options={ENTRY_TYPES}
-            chosen={filter.types}
-            countOf={results?.counts.type}
-            onChange={(types) => changeFilter({ types })}
-          />
-          <CountChips
-            group="status"
-            options={STATUSES}
-            chosen={filter.statuses}
-            countOf={results?.counts.status}
-            onChange={(statuses) => changeFilter({ statuses })}
-          />
-          <SheetFilters query={query} />
-        </View>
-        <Summary results={results} sort={sort} />
+      <View className="gap-1.5 px-4 pt-2">
+        <KeywordField onSubmit={() => submit(query)} />
+        <RecentFilters />
+        <CountChips
+          group="type"
+          options={ENTRY_TYPES}
+          chosen={filter.types}
+          countOf={results?.counts.type}
+          onChange={(types) => changeFilter({ types })}
+        />
+        <CountChips
+          group="status"
+          options={STATUSES}
+          chosen={filter.statuses}
+          countOf={results?.counts.status}
+          onChange={(statuses) => changeFilter({ statuses })}
+        />
+        <SheetFilters query={query} />
+        <Summary results={results} />
       </View>
       {results && results.count > 0 && <ResultList query={query} results={results} />}
       {results?.count === 0 &&

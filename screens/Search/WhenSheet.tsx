@@ -6,6 +6,7 @@ import { ScrollView, Text, View } from "react-native";
 import ActionButton from "@/components/ActionButton";
 import MomentPicker from "@/components/MomentPicker";
 import Section from "@/components/Section";
+import Sheet from "@/components/Sheet";
 import { changeFilter } from "@/hooks/useSearch";
 import { shiftDay } from "@/journal/days";
 import { PERIODS, type When } from "@/search/filter";
@@ -13,7 +14,6 @@ import { runSearch } from "@/search/results";
 import { capitalized, entryCount } from "@/utils/text";
 import { whenLabel } from "./labels";
 import OptionRow from "./OptionRow";
-import Sheet from "./Sheet";
 import type { Query } from "./useResults";
 
 const ENDS = ["from", "to"] as const;
@@ -46,7 +46,11 @@ export default function WhenSheet({
 
   // Done keeps a range that was being picked.
   return (
-    <Sheet title="When" onClose={onClose} onDone={() => (ends !== opening && range ? pick(range) : onClose())}>
+    <Sheet
+      title="When"
+      onClose={onClose}
+      action={<ActionButton label="Done" onPress={() => (ends !== opening && range ? pick(range) : onClose())} />}
+    >
       <ScrollView className="grow-0" contentContainerClassName="gap-2 px-4 pb-4">
         <View role="radiogroup" aria-label="Period">
           {PERIODS.map((period) => (

@@ -1,8 +1,8 @@
 import { useState } from "react";
-import { Text, View } from "react-native";
+import { ScrollView, Text } from "react-native";
 import ActionButton from "@/components/ActionButton";
-import Card from "@/components/Card";
 import Notice from "@/components/Notice";
+import Sheet from "@/components/Sheet";
 import TextBox from "@/components/TextBox";
 import Touch from "@/components/Touch";
 import { prepareSearch } from "@/hooks/useCatalog";
@@ -26,52 +26,54 @@ export default function ClearHistory() {
   const [typed, setTyped] = useState("");
   const confirmed = typed.trim() === WORD;
 
+  function open(): void {
+    setTyped("");
+    setStage("asking");
+  }
+
   function clear(): void {
     if (!confirmed) return;
-    setTyped("");
     clearEverything().then(
       () => setStage("done"),
       () => setStage("failed"),
     );
   }
 
-  if (stage !== "asking") {
-    return (
-      <>
-        {stage === "done" && <Notice tone="done" title="History cleared" />}
-        {stage === "failed" && <Notice tone="problem" title="Couldn't clear everything" detail="Try again." />}
-        <Touch onPress={() => setStage("asking")} className="rounded-3xl bg-white/10 p-4">
-          <Text className="text-center text-lg font-bold text-danger">Clear all history</Text>
-        </Touch>
-      </>
-    );
-  }
   return (
-    <Card>
-      <Text className="text-base font-bold text-white">
-        This deletes every entry, the draft and your recent filters, for good. Settings stay. Type {WORD} to confirm.
-      </Text>
-      <TextBox
-        label={`Type ${WORD} to confirm`}
-        autoFocus
-        autoCapitalize="characters"
-        autoCorrect={false}
-        value={typed}
-        onChangeText={setTyped}
-        onSubmitEditing={clear}
-      />
-      <View className="flex-row gap-2">
-        <ActionButton
-          label="Cancel"
-          tone="quiet"
-          className="flex-1"
-          onPress={() => {
-            setTyped("");
-            setStage("closed");
-          }}
-        />
-        <ActionButton label="Clear" tone="danger" className="flex-1" disabled={!confirmed} onPress={clear} />
-      </View>
-    </Card>
+    <>
+      {stage === "done" && <Notice tone="done" title="History cleared" />}
+      {stage === "failed" && <Notice tone="problem" title="Couldn't clear everything" detail="Try again." />}
+      <Touch onPress={open} className="rounded-3xl bg-white/10 p-4">
+        <Text className="text-center text-lg font-bold text-danger">Clear all history</Text>
+      </Touch>
+      {stage === "asking" && (
+        <Sheet
+          title="Clear history?"
+          onClose={() => setStage("closed")}
+          action={<ActionButton label="Cancel" tone="quiet" onPress={() => setStage("closed")} />}
+        >
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            className="grow-0"
+            contentContainerClassName="gap-4 px-4 pb-4"
+          >
+            <Text className="text-base font-semibold text-white">
+              This deletes every entry, the draft and your recent filters, for good. Settings stay. Type {WORD} to
+              confirm.
+            </Text>
+            <TextBox
+              label={`Type ${WORD} to confirm`}
+              autoFocus
+              autoCapitalize="characters"
+              autoCorrect={false}
+              value={typed}
+              onChangeText={setTyped}
+              onSubmitEditing={clear}
+            />
+            <ActionButton label="Clear" tone="danger" disabled={!confirmed} onPress={clear} />
+          </ScrollView>
+        </Sheet>
+      )}
+    </>
   );
 }

@@ -1,19 +1,20 @@
 import type { ReactNode } from "react";
 import { KeyboardAvoidingView, Modal, Pressable, Text, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import ActionButton from "@/components/ActionButton";
-import ThemeScope from "@/components/ThemeScope";
+import ActionButton from "./ActionButton";
+import ThemeScope from "./ThemeScope";
 
 interface Props {
   title: string;
   /** Takes all the height that it can, so that narrowing a list does not move it. */
   tall?: boolean;
   onClose: () => void;
-  onDone?: () => void;
+  /** In place of a Done button that only closes. */
+  action?: ReactNode;
   children: ReactNode;
 }
 
-export default function Sheet({ title, tall = false, onClose, onDone = onClose, children }: Props) {
+export default function Sheet({ title, tall = false, onClose, action, children }: Props) {
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal
@@ -32,10 +33,10 @@ export default function Sheet({ title, tall = false, onClose, onDone = onClose, 
               style={{ paddingBottom: bottom }}
             >
               <View className="flex-row items-center justify-between p-4">
-                <Text role="heading" className="pl-1 font-display text-2xl text-white">
+                <Text role="heading" className="shrink pl-1 font-display text-2xl text-white">
                   {title}
                 </Text>
-                <ActionButton label="Done" onPress={onDone} />
+                {action ?? <ActionButton label="Done" onPress={onClose} />}
               </View>
               {children}
             </View>

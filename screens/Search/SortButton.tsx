@@ -1,0 +1,48 @@
+import ArrowUpDown from "lucide-react-native/icons/arrow-up-down";
+import { useState } from "react";
+import { Text, View } from "react-native";
+import Glyph from "@/components/Glyph";
+import Sheet from "@/components/Sheet";
+import Touch from "@/components/Touch";
+import { changeSort } from "@/hooks/useSearch";
+import { SORTS, type Sort } from "@/search/filter";
+import { capitalized } from "@/utils/text";
+import OptionRow from "./OptionRow";
+
+export default function SortButton({ sort }: { sort: Sort }) {
+  const [open, setOpen] = useState(false);
+  const pick = (option: Sort): void => {
+    changeSort(option);
+    setOpen(false);
+  };
+  return (
+    <>
+      <Touch
+        testID="search-sort"
+        aria-label={`Sort: ${capitalized(sort)}`}
+        onPress={() => setOpen(true)}
+        className="flex-row items-center gap-1 pl-2"
+      >
+        <Glyph icon={ArrowUpDown} color="accent" size={16} />
+        <Text maxFontSizeMultiplier={1.3} className="text-sm font-bold text-accent">
+          {capitalized(sort)}
+        </Text>
+      </Touch>
+      {open && (
+        <Sheet title="Sort" onClose={() => setOpen(false)}>
+          <View role="radiogroup" aria-label="Sort" className="px-4 pb-2">
+            {SORTS.map((option) => (
+              <OptionRow
+                key={option}
+                role="radio"
+                name={capitalized(option)}
+                checked={option === sort}
+                onPress={() => pick(option)}
+              />
+            ))}
+          </View>
+        </Sheet>
+      )}
+    </>
+  );
+}
