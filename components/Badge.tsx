@@ -11,11 +11,15 @@ const LOOKS = {
   milestone: { icon: Trophy, color: "gold", box: "bg-gold-tint" },
 } as const;
 
-/** The round icon that leads a row. */
-export default function Badge({ type }: { type: EntryType }) {
+/** The round icon that leads a row. It takes a label where nothing else names the type. */
+export default function Badge({ type, label }: { type: EntryType; label?: string }) {
   const { icon, color, box } = LOOKS[type];
   return (
-    <View className={`h-11 w-11 items-center justify-center rounded-full ${box}`}>
+    <View
+      role={label === undefined ? undefined : "img"}
+      aria-label={label}
+      className={`h-11 w-11 items-center justify-center rounded-full ${box}`}
+    >
       <Glyph icon={icon} color={color} size={22} />
     </View>
   );

@@ -31,16 +31,6 @@ export default function EntryRow({ entry, game, dated = false, keyword = "", onO
   const gameRuns = highlight(game, marker);
   const time = clockTime(entry.occurredAt);
   const when = dated ? `${shortDate(entry.occurredAt)} · ${time}` : time;
-  const duration = playTime(entry.durationMin);
-  const spoken = [
-    entry.title,
-    game,
-    capitalized(entry.type),
-    entry.status,
-    `duration ${duration}`,
-    when,
-    ...(snippet.length > 0 ? [snippet.map(({ text }) => text).join("")] : []),
-  ];
 
   const open = (): void => {
     onOpen?.();
@@ -49,15 +39,10 @@ export default function EntryRow({ entry, game, dated = false, keyword = "", onO
 
   // A line that holds a match is never cut short.
   return (
-    <Touch
-      testID="entry-row"
-      aria-label={spoken.join(", ")}
-      onPress={open}
-      className="gap-1 rounded-3xl bg-white/10 py-2.5 pl-2.5 pr-3.5"
-    >
+    <Touch testID="entry-row" onPress={open} className="gap-1 rounded-3xl bg-white/10 py-2.5 pl-2.5 pr-3.5">
       {justSaved && <Glow />}
       <View className="flex-row items-center gap-3">
-        <Badge type={entry.type} />
+        <Badge type={entry.type} label={capitalized(entry.type)} />
         <View className="flex-1">
           <View className="flex-row items-center gap-2">
             <Text
@@ -67,7 +52,7 @@ export default function EntryRow({ entry, game, dated = false, keyword = "", onO
               <Marked runs={titleRuns} />
             </Text>
             <Text className={`font-display text-base ${entry.durationMin > 0 ? "text-white" : "text-dim"}`}>
-              {duration}
+              {playTime(entry.durationMin)}
             </Text>
           </View>
           <View className="flex-row items-center gap-2">

@@ -33,7 +33,10 @@ function upTo(limit: number, schema: z.ZodString): z.ZodString {
 /** Instants are kept in this one form, in which text order is time order. */
 const utcInstant = z
   .string()
-  .regex(/^[1-9]\d{3}-(0[1-9]|1[0-2])-[0-3]\dT[0-2]\d:[0-5]\d:[0-5]\d\.\d{3}Z$/, "Use a year from 1000 to 9999");
+  .regex(
+    /^[1-9]\d{3}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])T([01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/,
+    "Use a year from 1000 to 9999",
+  );
 
 const dateError = expecting("a real date and time with its zone, like 2026-07-14T19:30:00Z");
 const instant = z

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { DEFAULT_STATUS, entrySchema, entryShape, type Entry, type EntryType } from "./entry";
+import { DEFAULT_STATUS, entrySchema, entryShape, LIMITS, type Entry, type EntryType } from "./entry";
 
 /** What the editor holds: the fields as typed, valid or not. */
 export const formSchema = entryShape.omit({ durationMin: true, createdAt: true, updatedAt: true }).extend({
@@ -56,7 +56,7 @@ export function withType(form: EntryForm, type: EntryType): EntryForm {
 export function typedDuration({ hours, minutes }: EntryForm): number {
   const whole = (typed: string): number => {
     const digits = typed.normalize("NFKC").trim();
-    return /^\d*$/.test(digits) ? Number(digits) : NaN;
+    return /^\d*$/.test(digits) ? Math.min(Number(digits), LIMITS.durationMin + 1) : NaN;
   };
   return whole(hours) * 60 + whole(minutes);
 }

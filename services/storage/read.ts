@@ -6,7 +6,11 @@ import { parseJson, readItems, type Part } from "./parts";
 export const VERSION = 1;
 
 /** What a key's own name holds: a small value itself, or the name of the index of its parts. */
-const headSchema = z.object({ version: z.int().min(1), value: z.unknown().optional(), index: z.string().optional() });
+const headSchema = z.object({
+  version: z.int().min(1),
+  value: z.unknown().optional(),
+  index: z.string().optional().catch(undefined),
+});
 const indexSchema = z.array(z.tuple([z.string(), z.number()]));
 
 /** A key as last read or written. */

@@ -1,0 +1,82 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { getDocumentAsync } from "expo-document-picker";
+import { Directory, File, Paths } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+import { store } from "../support/memoryStore";
+import { centre } from "../support/notificationCentre";
+import { answer, lastAlert, launch, NOW, stored, tap } from "../support/phone";
+import { aBackup, anEntry } from "../support/samples.mjs";
+
+const mine = [anEntry({ at: NOW, notes: "竜 🐉" }), anEntry({ at: NOW - 1 })];
+const result = () => screen.getByTestId("import-result");
+const exists = (folder) => new Directory(Paths.cache, folder).exists;
+
+async function pick(content) {
+  const copy = new File(Paths.cache, "DocumentPicker", "picked");
+  copy.create({ intermediates: true });
+  await copy.write(typeof content === "string" ? content : JSON.stringify(content));
+  getDocumentAsync.mockResolvedValue({
+    canceled: false,
+    assets: [{ uri: copy.uri, mimeType: "application/octet-stream" }],
+  });
+  await tap("import-backup");
+}
+
+beforeEach(async () => {
+  await launch({ entries: mine });
+  await tap("open-settings");
+});
+
+test("an export comes back after Clear, and no file is left behind", async () => {
+  await tap("export-backup");
+  const [uri] = shareAsync.mock.lastCall;
+  expect(uri).toMatch(/gaming-session-log-2026-07-14\.json$/);
+  const text = await new File(uri).text();
+
+  await tap("Clear all history");
+  await fireEvent.changeText(screen.getByLabelText("Type CLEAR to confirm"), "CLEAR");
+  await tap("Clear");
+  expect([store.texts(), exists("exports")]).toEqual([{}, false]);
+
+  await pick(`\ufeff${text}`);
+  await answer("Replace");
+  expect(await stored("entries")).toEqual(mine);
+  expect(exists("DocumentPicker")).toBe(false);
+});
+
+test("the question gives the numbers, and Merge keeps the local settings", async () => {
+  const newer = { ...mine[0], title: "Newer", updatedAt: "2030-01-01T00:00:00.000Z" };
+  await pick(aBackup([newer, anEntry({ at: 1 }), anEntry({ at: 2 })], { theme: "lime" }));
+  expect(lastAlert()).toMatch(/has 3 entries[^]*adds 2 and updates 1[^]*removes 1/);
+  await answer("Merge");
+  expect(result()).toHaveTextContent(/Added 2 entries and updated 1/);
+  expect(await stored("entries")).toMatchObject([newer, mine[1], {}, {}]);
+  expect(await stored("settings")).toMatchObject({ theme: "emerald" });
+});
+
+test("Replace takes the file's settings, but reminders still need permission", async () => {
+  centre.answer = "denied";
+  await pick(aBackup([], { theme: "lime", notifications: true }));
+  await answer("Replace");
+  expect(await stored("settings")).toMatchObject({ theme: "lime", notifications: false });
+  expect(result()).toHaveTextContent(/Reminders are off/);
+});
+
+test("cancelling the picker or the question is harmless", async () => {
+  const { writes } = store;
+  getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
+  await tap("import-backup");
+  await pick(aBackup([]));
+  await answer("Cancel");
+  expect([store.writes, screen.queryByTestId("import-result")]).toEqual([writes, null]);
+  expect(screen.getByTestId("import-backup")).toBeEnabled();
+});
+
+test("storage that fills halfway imports nothing", async () => {
+  await pick(aBackup([anEntry()], { theme: "lime" }));
+  store.failWrite(1, { andAllLater: true });
+  await answer("Replace");
+  expect(result()).toHaveTextContent(/Couldn't save — storage full\?/);
+  await launch();
+  expect([await stored("entries"), (await stored("settings")).theme]).toEqual([mine, "emerald"]);
+});
