@@ -7,7 +7,7 @@ import type { StoredKey } from "@/types/storage";
 import { entryCount } from "@/utils/text";
 
 /** Long enough for Home to have been drawn. */
-const PREPARE_AFTER_MS = 200;
+const PREPARE_AFTER_MS = 50;
 
 const NAMES: Record<StoredKey, string> = {
   entries: "journal",

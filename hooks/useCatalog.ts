@@ -1,18 +1,20 @@
 import { create } from "zustand";
-import { emptyCatalog, fillLexicon, updateCatalog, type Catalog } from "@/search/catalog";
+import { emptyCatalog, fillLexicon, foldTexts, updateCatalog, type Catalog } from "@/search/catalog";
 import type { Work } from "@/types/work";
 import { runInSlices } from "@/utils/slices";
 import { useStored } from "./useStored";
 
-interface CatalogState {
-  catalog: Catalog;
-  /** Set while folding has outlasted its first slice, when the catalog is too old to show. */
-  preparing: boolean;
-  /** How many documents the near spellings cover. */
-  spelled: number;
-}
+/** What the catalog can answer so far. Each stage adds to the one before. */
+type Stage = "nothing" | "filters" | "keywords" | "spellings";
 
-export const useCatalog = create<CatalogState>(() => ({ catalog: emptyCatalog(), preparing: false, spelled: 0 }));
+export const useCatalog = create<{ catalog: Catalog; stage: Stage }>(() => ({
+  catalog: emptyCatalog(),
+  stage: "spellings",
+}));
+
+export function canAnswer(stage: Stage, keyword: string): boolean {
+  return stage !== "nothing" && (stage !== "filters" || keyword.trim() === "");
+}
 
 let running = false;
 
@@ -23,20 +25,27 @@ function* catchUp(): Work<void> {
   try {
     while (isBehind()) {
       const catalog = yield* updateCatalog(useCatalog.getState().catalog, useStored.getState().entries);
-      useCatalog.setState({ catalog, preparing: catalog.entries !== useStored.getState().entries });
-      for (const fraction of fillLexicon(catalog)) {
-        yield fraction;
-        if (isBehind()) break;
-      }
+      useCatalog.setState({ catalog, stage: "filters" });
+      if (yield* unlessOvertaken(foldTexts(catalog), "keywords"))
+        yield* unlessOvertaken(fillLexicon(catalog), "spellings");
     }
-    useCatalog.setState(({ catalog }) => ({ spelled: catalog.lexicon.size }));
   } finally {
     running = false;
   }
 }
 
+/** Works towards a stage, but gives up when the journal changes: the next round carries on from there. */
+function* unlessOvertaken(work: Work<void>, stage: Stage): Work<boolean> {
+  for (const fraction of work) {
+    yield fraction;
+    if (isBehind()) return false;
+  }
+  useCatalog.setState({ stage });
+  return true;
+}
+
 /** Brings the catalog up to date between frames. One edit is done before this returns. */
 export function prepareSearch(): void {
   if (!running) void runInSlices(catchUp());
-  if (isBehind()) useCatalog.setState({ preparing: true });
+  if (isBehind()) useCatalog.setState({ stage: "nothing" });
 }

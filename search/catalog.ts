@@ -1,5 +1,6 @@
 import { ENTRY_TYPES, STATUSES, type Entry } from "@/journal/entry";
 import { gameKey } from "@/journal/games";
+import { rememberByText } from "@/journal/remember";
 import type { Work } from "@/types/work";
 import { fold, foldName, hasJoiners } from "./fold";
 import { Lexicon } from "./lexicon";
@@ -7,10 +8,13 @@ import { Lexicon } from "./lexicon";
 /** Folded text has no line breaks, so no phrase can reach across this. */
 const BETWEEN_FIELDS = " \n ";
 
+const nameHasJoiners = rememberByText(hasJoiners);
+
 /** An entry prepared for searching, with numbers in place of the names that filters compare. */
 export interface Doc {
   entry: Entry;
   slot: number;
+  /** The folded fields. Empty until `foldTexts` gets to it. */
   text: string;
   /** The fields in lower case, kept only where folding could hide a plain substring. */
   literal: string | null;
@@ -53,14 +57,11 @@ function idOf(ids: Map<string, number>, name: string): number {
 }
 
 function addDoc({ slots, gameIds, tagIds }: Catalog, entry: Entry): Doc {
-  const lower = lowerCaseText(entry);
   const doc: Doc = {
     entry,
     slot: slots.length,
-    text: [fold(entry.title), foldName(entry.game), ...entry.tags.map(foldName), fold(entry.notes)].join(
-      BETWEEN_FIELDS,
-    ),
-    literal: hasJoiners(lower) ? lower : null,
+    text: "",
+    literal: null,
     time: Date.parse(entry.occurredAt),
     type: ENTRY_TYPES.indexOf(entry.type),
     status: STATUSES.indexOf(entry.status),
@@ -72,7 +73,7 @@ function addDoc({ slots, gameIds, tagIds }: Catalog, entry: Entry): Doc {
   return doc;
 }
 
-/** The catalog for a new state of the journal. Only entries that are not in `previous` are folded. */
+/** The catalog for a new state of the journal, ready for filters. Only entries not in `previous` get new documents. */
 export function* updateCatalog(previous: Catalog, entries: Entry[]): Work<Catalog> {
   const old = previous.entries;
   const shared = Math.min(old.length, entries.length);
@@ -88,16 +89,29 @@ export function* updateCatalog(previous: Catalog, entries: Entry[]): Work<Catalo
   if (previous.slots.length + unseen > 1.5 * entries.length + 100) return yield* updateCatalog(emptyCatalog(), entries);
 
   const docs = previous.docs.slice(0, head);
-  let folded = 0;
+  let made = 0;
   for (const entry of changed) {
     const known = reusable.get(entry);
     docs.push(known ?? addDoc(previous, entry));
-    if (!known && ++folded % 10 === 0) yield folded / unseen;
+    if (!known && ++made % 100 === 0) yield made / unseen;
   }
   return { ...previous, entries, docs: docs.concat(previous.docs.slice(old.length - tail)) };
 }
 
-/** Adds the newest documents to the lexicon. Searches are right before this ends, only slower. */
+/** Folds the newest documents. A keyword can be matched once this has ended. */
+export function* foldTexts({ slots, lexicon }: Catalog): Work<void> {
+  let folded = 0;
+  for (const doc of slots.slice(lexicon.size)) {
+    if (doc.text !== "") continue;
+    const { title, game, tags, notes } = doc.entry;
+    doc.text = [fold(title), foldName(game), ...tags.map(foldName), fold(notes)].join(BETWEEN_FIELDS);
+    if (hasJoiners(title) || hasJoiners(notes) || nameHasJoiners(game) || tags.some(nameHasJoiners))
+      doc.literal = lowerCaseText(doc.entry);
+    if (++folded % 10 === 0) yield doc.slot / slots.length;
+  }
+}
+
+/** Adds the folded documents to the lexicon. Searches are right before this ends, only slower. */
 export function* fillLexicon({ slots, lexicon }: Catalog): Work<void> {
   while (lexicon.size < slots.length) {
     const { text, entry } = slots[lexicon.size];

@@ -71,9 +71,9 @@ export function fold(text: string): string {
 export const foldName = rememberByText(fold);
 
 /**
- * Whether folding may merge neighbouring characters of this lower-case text. Only there can a plain
+ * Whether folding may merge neighbouring characters of this text. Only there can a plain
  * substring be lost by folding, so only such texts also get the plain test.
  */
-export function hasJoiners(lower: string): boolean {
-  return BEYOND_ASCII.test(lower) && JOINER.test(lower.replace(/[\x00-\x7f]+/g, ""));
+export function hasJoiners(text: string): boolean {
+  return BEYOND_ASCII.test(text) && JOINER.test(text.replace(/[\x00-\x7f]+/g, "").toLowerCase());
 }

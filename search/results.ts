@@ -29,6 +29,14 @@ const GAME = 4;
 const TAGS = 8;
 const WHEN = 16;
 
+let known = { now: NaN, spans: [] as [number, number][] };
+
+/** Local time is slow on Hermes, and the screen passes the same `now` all day. */
+function periodSpans(now: number): [number, number][] {
+  if (known.now !== now) known = { now, spans: PERIODS.map((period) => timeSpan(period, now)) };
+  return known.spans;
+}
+
 function inOrder(entries: Entry[], sort: Sort): Entry[] {
   if (sort === "newest") return entries;
   if (sort === "oldest") return entries.reverse();
@@ -50,8 +58,9 @@ export function narrow(catalog: Catalog, matches: Matches, filter: Filter, sort:
   const anyTag = filter.tags.length === 0;
   const wantedTags = new Uint8Array(tagIds.size);
   for (const tag of filter.tags) wantedTags[tagIds.get(tag) ?? tagIds.size] = 1;
-  const [from, until] = timeSpan(filter.when, now);
-  const spans = PERIODS.map((period) => timeSpan(period, now));
+  const spans = periodSpans(now);
+  const [from, until] =
+    typeof filter.when === "string" ? spans[PERIODS.indexOf(filter.when)] : timeSpan(filter.when, now);
   const earliestPeriod = Math.min(...spans.map(([start]) => start));
 
   const zeros = (length: number): number[] => new Array<number>(length).fill(0);

@@ -11,7 +11,7 @@ import type { Query } from "./useResults";
 
 export default function NoResults({ query: { catalog, filter, today } }: { query: Query }) {
   // Near spellings come from the lexicon, which may still be filling.
-  const spellingsReady = useCatalog(({ spelled }) => spelled >= catalog.slots.length);
+  const spellingsReady = useCatalog(({ stage }) => stage === "spellings");
   const ways = spellingsReady ? waysOut(catalog, filter, today) : [];
   return (
     <PageScroll>

@@ -3,6 +3,7 @@ import FirstEntryPrompt from "@/components/FirstEntryPrompt";
 import Page from "@/components/Page";
 import PageScroll from "@/components/PageScroll";
 import Touch from "@/components/Touch";
+import { canAnswer, useCatalog } from "@/hooks/useCatalog";
 import { noteUsed } from "@/hooks/useRecents";
 import { changeFilter, useSearch } from "@/hooks/useSearch";
 import { ENTRY_TYPES, STATUSES } from "@/journal/entry";
@@ -18,10 +19,11 @@ import SortButton from "./SortButton";
 import Summary from "./Summary";
 import { useResults, type Query } from "./useResults";
 
-function submit({ catalog, today, results }: Query): void {
+function submit({ catalog, today }: Query): void {
   changeFilter({});
   const { filter } = useSearch.getState();
-  if (results) noteUsed(filter, runSearch(catalog, filter, "newest", today).count > 0);
+  if (canAnswer(useCatalog.getState().stage, filter.keyword))
+    noteUsed(filter, runSearch(catalog, filter, "newest", today).count > 0);
 }
 
 export default function SearchScreen() {

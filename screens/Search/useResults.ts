@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useLayoutEffect, useMemo, useRef } from "react";
-import { prepareSearch, useCatalog } from "@/hooks/useCatalog";
+import { canAnswer, prepareSearch, useCatalog } from "@/hooks/useCatalog";
 import { useEntries, useOnScreen, useToday } from "@/hooks/useOnScreen";
 import { noteLeft, noteShown } from "@/hooks/useRecents";
 import { useSearch } from "@/hooks/useSearch";
@@ -27,9 +27,10 @@ export function useResults(): Query {
   const entries = useEntries();
   const today = useToday();
   const catalog = useOnScreen(catalogStore, (state) => state.catalog);
-  const preparing = useOnScreen(catalogStore, (state) => state.preparing);
   const filter = useSearch((state) => state.filter);
   const sort = useSearch((state) => state.sort);
+  const { keyword } = filter;
+  const ready = useOnScreen(catalogStore, ({ stage }) => canAnswer(stage, keyword));
 
   // Before the frame is drawn, so that an edit shows at once on return.
   useLayoutEffect(() => {
@@ -37,11 +38,17 @@ export function useResults(): Query {
   }, [focused, entries]);
 
   // Two steps, so that a chip reuses the keyword's matches.
-  const matches = useMemo(() => matchKeyword(catalog, parseKeyword(filter.keyword)), [catalog, filter.keyword]);
-  const results = useMemo(() => narrow(catalog, matches, filter, sort, today), [catalog, matches, filter, sort, today]);
+  const matches = useMemo(
+    () => (ready ? matchKeyword(catalog, parseKeyword(keyword)) : null),
+    [ready, catalog, keyword],
+  );
+  const results = useMemo(
+    () => matches && narrow(catalog, matches, filter, sort, today),
+    [catalog, matches, filter, sort, today],
+  );
 
-  const showing = focused && catalog.entries === entries;
-  const found = results.count > 0;
+  const showing = focused && ready && catalog.entries === entries;
+  const found = results !== null && results.count > 0;
   const noted = useRef(NO_FILTER);
   useEffect(() => {
     if (!showing || noted.current === filter) return;
@@ -50,5 +57,5 @@ export function useResults(): Query {
   }, [showing, filter, found]);
   useEffect(() => (focused ? noteLeft : undefined), [focused]);
 
-  return { catalog, filter, sort, today, results: preparing ? null : results };
+  return { catalog, filter, sort, today, results };
 }
