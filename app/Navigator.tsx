@@ -1,6 +1,8 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { DarkTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { Fragment } from "react";
+import { useClock } from "@/hooks/useClock";
 import DetailScreen from "@/screens/Detail/DetailScreen";
 import EditorScreen from "@/screens/Editor/EditorScreen";
 import HomeScreen from "@/screens/Home/HomeScreen";
@@ -21,9 +23,11 @@ const NO_HEADER = { headerShown: false };
 const APP_TITLE_ONLY = { enabled: false };
 
 function Tabs() {
+  // Rows and headers keep the local times that they worked out, so a new zone starts each tab afresh.
+  const zone = useClock((clock) => clock.zone);
   return (
     <Tab.Navigator
-      screenLayout={screenLayout}
+      screenLayout={(screen) => <Fragment key={zone}>{screenLayout(screen)}</Fragment>}
       screenOptions={NO_HEADER}
       backBehavior="history"
       tabBar={(props) => <TabBar {...props} />}

@@ -19,7 +19,7 @@ const NAMES: Record<StoredKey, string> = {
 function reportDamage(): void {
   const { damaged, entries } = useStored.getState();
   if (damaged.length === 0) return;
-  useStored.setState({ damaged: [] });
+
   tell(
     "Some data couldn't be read",
     `Part of your ${damaged.map((key) => NAMES[key]).join(" and ")} was damaged and has been set aside on this device. ` +
@@ -35,7 +35,7 @@ export function runBackgroundJobs(): () => void {
     runClock(),
     runReminders(),
     followOtherTabs(),
-    useStored.subscribe(reportDamage),
+    useStored.subscribe((state, before) => state.damaged !== before.damaged && reportDamage()),
     () => clearTimeout(timer),
   ];
   return () => stops.forEach((stop) => stop());

@@ -180,3 +180,36 @@ test("the Library sorts by play time or name, and Stats ranks sessions and games
   await expect.poll(app.rowTitles).toEqual(["Long", "Short"]);
   await expect(app.id("top-game")).toHaveText(["Zelda1:30", "Celeste0:30"]);
 });
+
+test.describe("after a flight", () => {
+  test.use({ timezoneId: "" });
+
+  test("days and times follow the new zone", async ({ app, context }) => {
+    const device = await context.newCDPSession(app.page);
+    await app.seed(listOf({ at: Date.parse("2026-06-30T20:00Z") }));
+    await app.tab("timeline");
+    for (const [timezoneId, day, time] of [
+      ["America/New_York", "Tuesday 30 Jun", "16:00"],
+      ["Asia/Tokyo", "Wednesday 1 Jul", "05:00"],
+    ]) {
+      await device.send("Emulation.setTimezoneOverride", { timezoneId });
+      await app.page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
+      await expect(app.text(day)).toBeVisible();
+      await expect(app.rows()).toContainText(time);
+    }
+  });
+});
+
+test("a large import shows its progress", async ({ app }) => {
+  await app.id("open-settings").click();
+  await app.page.evaluate(() => {
+    window.steps = new Set();
+    new MutationObserver(() =>
+      window.steps.add(document.querySelector("[data-testid=import-progress]")?.textContent),
+    ).observe(document, { subtree: true, childList: true, characterData: true });
+  });
+  await app.pickFile(makeJournal(5000, 1, NOW));
+  await app.id("import-merge").click();
+  await expect(app.id("import-result")).toContainText("Added 5000 entries and updated 0");
+  expect(await app.page.evaluate(() => [...window.steps].join())).toMatch(/Checking\d+%.*Saving[1-9]\d*%/);
+});

@@ -9,9 +9,15 @@ interface Clock {
   now: number;
   /** The first instant of the local day. */
   today: number;
+  /** Changes with the time zone, but not with its summer time. */
+  zone: string;
 }
 
-const read = (): Clock => ({ now: Date.now(), today: dayStart(Date.now()) });
+function read(): Clock {
+  const now = Date.now();
+  const offsets = [0, 6].map((month) => new Date(2026, month).getTimezoneOffset());
+  return { now, today: dayStart(now), zone: offsets.join() };
+}
 
 export const useClock = create<Clock>(read);
 

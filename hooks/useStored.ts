@@ -9,7 +9,7 @@ interface StoredState extends Stored {
   phase: "loading" | "ready" | "failed";
   /** Why loading failed. */
   failure: string;
-  /** Keys that could not be read in full, until the player has been told. */
+  /** Keys that could not be read in full since the launch. */
   damaged: StoredKey[];
 }
 
@@ -23,7 +23,9 @@ async function refresh(): Promise<StoredKey[]> {
   const loaded = await Promise.all(STORED_KEYS.map((key) => storage.load(key)));
   const damaged = STORED_KEYS.filter((_, at) => loaded[at].damaged);
   const values = Object.fromEntries(STORED_KEYS.map((key, at) => [key, loaded[at].value]));
-  useStored.setState(damaged.length > 0 ? { ...values, damaged } : values);
+  const known = useStored.getState().damaged;
+  const fresh = damaged.filter((key) => !known.includes(key));
+  useStored.setState({ ...values, damaged: fresh.length > 0 ? [...known, ...fresh] : known });
   return damaged;
 }
 

@@ -1,5 +1,5 @@
 import { format } from "date-fns/format";
-import type { z } from "zod";
+import { z } from "zod";
 import type { Work } from "@/types/work";
 import { entrySchema, type Entry } from "./entry";
 import { newestFirst } from "./order";
@@ -61,11 +61,12 @@ export function* readBackup(bytes: Uint8Array): Work<Backup> {
   const settings = settingsSchema.partial().safeParse(file.settings ?? {});
   if (!settings.success) throw refusal("Settings", settings.error);
 
+  const compiled = z.compile(entrySchema);
   const entries: Entry[] = [];
   const numberById = new Map<string, number>();
   for (const item of file.entries) {
     const number = entries.length + 1;
-    const entry = entrySchema.safeParse(item);
+    const entry = compiled.safeParse(item);
     if (!entry.success) throw refusal(`Entry ${number}`, entry.error);
     const twin = numberById.get(entry.data.id);
     if (twin) throw new BackupError(`Entry ${number}, id: Repeats the id of entry ${twin}.`);

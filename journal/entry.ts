@@ -38,9 +38,21 @@ const utcInstant = z
     "Use a year from 1000 to 9999",
   );
 
+const ISO_SPELLINGS = /^(.{10})[T ](\d\d:\d\d)(:[\d.]+)?(?:Z|([+-]\d\d):?(\d\d)?)$/;
+
+/** Writes out what ISO 8601 lets a writer leave off: the seconds, and the offset's colon or minutes. */
+function spelledOut(value: string): string {
+  return value.replace(
+    ISO_SPELLINGS,
+    (_, day, time, seconds = ":00", hours = "+00", minutes = "00") => `${day}T${time}${seconds}${hours}:${minutes}`,
+  );
+}
+
 const dateError = expecting("a real date and time with its zone, like 2026-07-14T19:30:00Z");
 const instant = z
-  .union([z.iso.datetime({ offset: true }), z.iso.datetime({ offset: true, precision: -1 })], dateError)
+  .string(dateError)
+  .overwrite(spelledOut)
+  .pipe(z.iso.datetime({ offset: true, ...dateError }))
   .transform((value) => new Date(value).toISOString())
   .pipe(utcInstant);
 

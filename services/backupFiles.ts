@@ -1,10 +1,11 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
+import { Platform } from "react-native";
 import type { BackupFiles } from "@/types/services";
 
 const EXPORTS = "exports";
-/** Where the document picker copies a picked file on both platforms. */
+/** Where the document picker copies a picked file. */
 const PICKED = "DocumentPicker";
 
 function removeFolder(name: string): void {
@@ -23,12 +24,13 @@ export const backupFiles: BackupFiles = {
   },
 
   async pick(checkSize) {
-    // Any type: Android often labels JSON as application/octet-stream.
-    const { assets } = await getDocumentAsync({ type: "*/*", copyToCacheDirectory: true });
+    // Any type, since Android often labels JSON as application/octet-stream. Only iOS needs a copy to read from:
+    // Android would make it on the main thread, at any size, and in a folder that Expo Go may not let the app read.
+    const { assets } = await getDocumentAsync({ type: "*/*", copyToCacheDirectory: Platform.OS === "ios" });
     if (!assets) return null;
     try {
       const file = new File(assets[0].uri);
-      checkSize(file.size);
+      checkSize(assets[0].size ?? file.size);
       return await file.bytes();
     } finally {
       removeFolder(PICKED);

@@ -15,7 +15,8 @@ export default function StatusPicker({ value, onChange }: { value: Status; onCha
         testID="field-status"
         mode="dropdown"
         selectedValue={value}
-        onValueChange={onChange}
+        // Android sends null when its menu closes on nothing.
+        onValueChange={(status) => onChange(status ?? value)}
         dropdownIconColor={text}
         style={{ ...colors, minHeight: 48, fontSize: 17, fontWeight: "600", outlineWidth: 0, outlineStyle: "solid" }}
         itemStyle={{ color: text, height: 112, fontSize: 17 }}

@@ -6,6 +6,7 @@ import { afterMerge, afterReplace } from "@/journal/edits";
 import { mergeEntries } from "@/journal/order";
 import { backupFiles } from "@/services/backupFiles";
 import { scheduler } from "@/services/scheduler";
+import type { OnProgress } from "@/types/work";
 import { runInSlices } from "@/utils/slices";
 import { entryCount, SAVE_FAILED } from "@/utils/text";
 
@@ -22,13 +23,19 @@ export interface Progress {
 
 type Report = (progress: Progress | null) => void;
 
-const reporting = (report: Report, step: Progress["step"]) => (fraction: number) =>
-  report({ step, percent: Math.floor(100 * fraction) });
+/** Reports in steps of five percent, since each report draws a frame. */
+function reporting(report: Report, step: Progress["step"]): OnProgress {
+  let shown = 0;
+  report({ step, percent: shown });
+  return (fraction) => {
+    const percent = 5 * Math.floor(20 * fraction);
+    if (percent > shown) report({ step, percent: (shown = percent) });
+  };
+}
 
 async function pickBackup(report: Report): Promise<Backup | null> {
   const bytes = await backupFiles.pick(checkBackupSize);
   if (!bytes) return null;
-  report({ step: "Checking", percent: 0 });
   return runInSlices(readBackup(bytes), reporting(report, "Checking"));
 }
 
@@ -51,7 +58,6 @@ async function applyBackup(backup: Backup, report: Report): Promise<Outcome | nu
   });
   if (!way) return null;
 
-  report({ step: "Saving", percent: 0 });
   const saving = reporting(report, "Saving");
   if (way === "merge") {
     await changeStored((stored) => afterMerge(stored, backup), saving);

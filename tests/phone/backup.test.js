@@ -2,6 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
+import { Platform } from "react-native";
 import { store } from "../support/memoryStore";
 import { centre } from "../support/notificationCentre";
 import { answer, lastAlert, launch, NOW, stored, tap } from "../support/phone";
@@ -60,6 +61,13 @@ test("Replace takes the file's settings, but reminders still need permission", a
   await answer("Replace");
   expect(await stored("settings")).toMatchObject({ theme: "lime", notifications: false });
   expect(result()).toHaveTextContent(/Reminders are off/);
+});
+
+test("a file over 100 MB is refused before it is read", async () => {
+  getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ uri: "file:///not/readable", size: 100_000_001 }] });
+  await tap("import-backup");
+  expect(result()).toHaveTextContent(/larger than 100 MB/);
+  expect(getDocumentAsync).toHaveBeenLastCalledWith({ type: "*/*", copyToCacheDirectory: Platform.OS === "ios" });
 });
 
 test("cancelling the picker or the question is harmless", async () => {

@@ -1,5 +1,6 @@
-import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import DateDialog from "@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker";
+import TimeDialog from "@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { store } from "../support/memoryStore";
 import { answer, lastAlert, launch, log, moveApp, NOW, pressBack, stored, tap, type, wait } from "../support/phone";
@@ -47,12 +48,14 @@ test("the date, time and status come from the platform's pickers", async () => {
       nativeEvent: { newValue: "dropped", newIndex: 3 },
     });
   } else {
-    const open = jest.spyOn(DateTimePickerAndroid, "open").mockImplementation(() => {});
+    const day = new Date(2026, 0, 2, 19).getTime();
+    DateDialog.open.mockResolvedValue({ action: "dateSetAction", timestamp: day });
     await tap("14 Jul 2026");
-    await act(async () => open.mock.lastCall[0].onValueChange({}, new Date(2026, 0, 2, 19)));
+    TimeDialog.open.mockResolvedValueOnce({ action: "dismissedAction" });
     await tap("19:00");
-    expect(open.mock.lastCall[0]).toMatchObject({ mode: "time", value: new Date(2026, 0, 2, 19) });
-    await act(async () => open.mock.lastCall[0].onValueChange({}, picked));
+    TimeDialog.open.mockResolvedValue({ action: "timeSetAction", timestamp: picked.getTime() });
+    await tap("19:00");
+    expect(TimeDialog.open).toHaveBeenLastCalledWith(expect.objectContaining({ value: day }));
     await fireEvent(screen.getByTestId("field-status"), "select", { nativeEvent: { position: 3 } });
   }
   await tap("Quest");

@@ -70,6 +70,8 @@ test.each([
   ],
   ["unknown keys", { ...aBackup([{ ...entry, mood: 5 }], { sound: true }), app: "x" }],
   ["an offset", aBackup([{ ...entry, occurredAt: "2026-07-14T16:00:00.000+05:30" }])],
+  ["an offset without its colon", aBackup([{ ...entry, occurredAt: "2026-07-14T16:00:00+0530" }])],
+  ["a space for the T and an offset in hours", aBackup([{ ...entry, occurredAt: "2026-07-14 07:30:00-03" }])],
   ["no milliseconds", aBackup([{ ...entry, occurredAt: "2026-07-14T10:30:00Z" }])],
   ["no seconds", aBackup([{ ...entry, occurredAt: "2026-07-14T10:30Z" }])],
   ["microseconds", aBackup([{ ...entry, occurredAt: "2026-07-14T10:30:00.000000+00:00" }])],

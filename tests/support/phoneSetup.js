@@ -16,6 +16,15 @@ jest.mock("expo-notifications/build/NotificationChannelManager", () => require("
 
 jest.mock("expo-notifications/build/NotificationsHandlerModule", () => ({ addListener: () => ({ remove() {} }) }));
 
+for (const unused of ["NotificationChannelGroupManager", "TopicSubscriptionModule"])
+  jest.doMock(`expo-notifications/build/${unused}`, () => ({}));
+for (const dialog of ["DatePicker", "TimePicker", "MaterialDatePicker", "MaterialTimePicker"]) {
+  jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${dialog}`, () => ({
+    __esModule: true,
+    default: { open: jest.fn() },
+  }));
+}
+
 const css = readFileSync(`build/styles.${Platform.OS}.css`, "utf8");
 
 // Libraries warn about themselves as they load. Only a warning during a test fails it.
@@ -27,6 +36,8 @@ beforeEach(() => {
   jest.spyOn(console, "debug").mockImplementation(() => {});
   jest.spyOn(console, "error").mockClear();
   console.warn.mockClear();
+  // NativeWind logs when a class that arrives late makes it remount a component.
+  jest.spyOn(console, "log").mockClear();
 });
 
-afterEach(() => expect([...console.error.mock.calls, ...console.warn.mock.calls]).toEqual([]));
+afterEach(() => expect([console.error, console.warn, console.log].flatMap(({ mock }) => mock.calls)).toEqual([]));
