@@ -13,8 +13,8 @@ interface Props {
 export default function Bar({ label, figure, detail, share, testID }: Props) {
   return (
     <View accessible testID={testID} className="gap-1">
-      <View className="flex-row items-baseline gap-2">
-        <Text className="flex-1 text-left text-base font-bold text-white">{label}</Text>
+      <View className="flex-row flex-wrap items-baseline justify-end gap-x-2">
+        <Text className="shrink grow text-left text-base font-bold text-white">{label}</Text>
         {detail !== undefined && <Text className="text-sm font-semibold text-dim">{detail}</Text>}
         <Text className="font-display text-lg text-white">{figure}</Text>
       </View>

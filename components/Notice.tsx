@@ -8,7 +8,7 @@ const TONES = {
   problem: { box: "bg-danger-tint", text: "text-danger" },
 };
 
-export interface NoticeProps {
+interface Props {
   tone: keyof typeof TONES;
   title: string;
   detail?: string;
@@ -16,7 +16,7 @@ export interface NoticeProps {
   children?: ReactNode;
 }
 
-export default function Notice({ tone, title, detail, testID, children }: NoticeProps) {
+export default function Notice({ tone, title, detail, testID, children }: Props) {
   useAnnouncement(`${title} ${detail ?? ""}`);
   return (
     <View role="alert" aria-live="polite" testID={testID} className={`gap-1 rounded-2xl px-4 py-3 ${TONES[tone].box}`}>

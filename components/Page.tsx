@@ -18,16 +18,15 @@ export default function Page({ title, left, right, modal = false, children }: Pr
     <KeyboardAvoidingView behavior="padding" enabled={Platform.OS === "android"} className="flex-1 bg-black">
       <View className="border-b-2 border-white/10" style={{ paddingTop: modal && Platform.OS === "ios" ? 4 : top }}>
         <View className="min-h-14 flex-row items-center px-2">
-          <View className="min-w-20 flex-1 flex-row">{left}</View>
+          <View className="min-w-[88px] flex-row">{left}</View>
           <Text
             role="heading"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            className="shrink font-display text-2xl text-white"
+            maxFontSizeMultiplier={1.3}
+            className="flex-1 text-center font-display text-2xl text-white"
           >
             {title}
           </Text>
-          <View className="min-w-20 flex-1 flex-row justify-end">{right}</View>
+          <View className="min-w-[88px] flex-row justify-end">{right}</View>
         </View>
       </View>
       {children}

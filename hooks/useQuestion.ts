@@ -9,7 +9,7 @@ interface Choice<Id extends string> {
   testID?: string;
 }
 
-export interface Question<Id extends string = string> {
+interface Question<Id extends string = string> {
   title: string;
   message: string;
   /** At most two, which with the way out is all that Android's dialog holds. */
@@ -18,7 +18,7 @@ export interface Question<Id extends string = string> {
   dismiss: string;
 }
 
-export interface OpenQuestion extends Question {
+interface OpenQuestion extends Question {
   answer: (id: string | null) => void;
 }
 

@@ -39,7 +39,7 @@ export function withEntry(entries: Entry[], entry: Entry): Entry[] {
   return next;
 }
 
-export interface Merge {
+interface Merge {
   entries: Entry[];
   added: number;
   updatedIds: Set<string>;

@@ -5,7 +5,7 @@ import { byPlayTime } from "./library";
 
 const TOP = 5;
 
-export interface Dashboard {
+interface Dashboard {
   todaysEntries: Entry[];
   todayMin: number;
   activeQuests: number;
@@ -22,7 +22,7 @@ export function dashboardOf(entries: Entry[], now: number): Dashboard {
   };
 }
 
-export interface Completion {
+interface Completion {
   completed: number;
   total: number;
 }
@@ -31,7 +31,7 @@ export function completionPercent({ completed, total }: Completion): number {
   return total === 0 ? 0 : Math.round((100 * completed) / total);
 }
 
-export interface Stats {
+interface Stats {
   overall: Completion;
   byType: Record<EntryType, Completion>;
   longestSessions: Entry[];

@@ -2,6 +2,10 @@ import { fold } from "./fold";
 
 const EDGE_PUNCTUATION = /^[("“[]+|[)"”\].,:;!?]+$/g;
 
+export function withoutEdgePunctuation(word: string): string {
+  return word.replace(EDGE_PUNCTUATION, "");
+}
+
 /**
  * The distinct words of the journal, each with the documents that hold it. A word of a keyword has no
  * spaces, so it can only match inside one of these: scanning them stands in for scanning all the text.
@@ -30,7 +34,7 @@ export class Lexicon {
     names.split(" ").forEach((word) => {
       if (this.spelled.has(word)) return;
       this.spelled.add(word);
-      const spelling = word.replace(EDGE_PUNCTUATION, "").toLowerCase();
+      const spelling = withoutEdgePunctuation(word).toLowerCase();
       this.spellings.set(fold(spelling), spelling);
     });
   }

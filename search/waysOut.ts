@@ -2,18 +2,20 @@ import { distance } from "fastest-levenshtein";
 import type { Catalog } from "./catalog";
 import { activeGroups, isEmptyFilter, NO_FILTER, type Filter, type Group } from "./filter";
 import { fold } from "./fold";
+import { withoutEdgePunctuation } from "./lexicon";
+import { recentKey } from "./recents";
 import { runSearch } from "./results";
 
 const MOST_SPELLINGS = 3;
 /** Past this many words a keyword is pasted text, not a guess worth mending word by word. */
-const MOST_WORDS = 6;
+const MOST_WORDS = 12;
 
 type Change =
   | { kind: "spelling" }
   | { kind: "group"; group: Group }
   | { kind: "allGroups" }
   | { kind: "word"; word: string }
-  | { kind: "quotes" }
+  | { kind: "closest" }
   | { kind: "keyword" };
 
 /** A filter one step away from a fruitless one, and how many entries it finds. */
@@ -34,6 +36,18 @@ function nearSpellings({ lexicon }: Catalog, typed: string): string[] {
     if (slips > 0 && slips <= allowed) near.push({ spelling, slips });
   });
   return near.sort((a, b) => a.slips - b.slips).map(({ spelling }) => spelling);
+}
+
+/** As many of the words as find something together, bare of punctuation. The rarest are kept first. */
+function closestKeyword(words: string[], countOf: (keyword: string) => number): string {
+  const bare = [...new Set(words.map(withoutEdgePunctuation))].filter(Boolean);
+  const rarestFirst = bare
+    .map((word) => ({ word, count: countOf(word) }))
+    .filter(({ count }) => count > 0)
+    .sort((a, b) => a.count - b.count);
+  const kept: string[] = [];
+  for (const { word } of rarestFirst) if (countOf([...kept, word].join(" ")) > 0) kept.push(word);
+  return bare.filter((word) => kept.includes(word)).join(" ");
 }
 
 export function waysOut(catalog: Catalog, filter: Filter, now: number): WayOut[] {
@@ -65,17 +79,19 @@ export function waysOut(catalog: Catalog, filter: Filter, now: number): WayOut[]
 
   const groups = activeGroups(filter);
   const loosened = groups.flatMap((group) => attempt({ kind: "group", group }, { [group]: NO_FILTER[group] }));
-  const unquoted = words.join(" ");
-  return [
+  const closest = closestKeyword(mendable, (keyword) => countOf({ ...filter, keyword }));
+  const ways = [
     ...respelled,
     ...loosened,
     ...(loosened.length === 0 && groups.length > 1
       ? attempt({ kind: "allGroups" }, { ...NO_FILTER, keyword: filter.keyword })
       : []),
-    ...(words.length > 1 && /["“”]/.test(filter.keyword) ? attempt({ kind: "quotes" }, { keyword: unquoted }) : []),
     ...(words.length > 1 ? mendable : []).flatMap((word) =>
       attempt({ kind: "word", word }, { keyword: rewritten((piece) => (piece === word ? "" : piece)) }),
     ),
+    ...(closest === "" ? [] : attempt({ kind: "closest" }, { keyword: closest })),
     ...(words.length > 0 ? attempt({ kind: "keyword" }, { keyword: "" }) : []),
   ];
+  const keys = ways.map((way) => recentKey(way.filter));
+  return ways.filter((_, at) => keys.indexOf(keys[at]) === at);
 }

@@ -1,6 +1,6 @@
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import { isValid } from "date-fns/isValid";
-import { useEffect, useEffectEvent, useRef } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { Text, View, type ScrollView } from "react-native";
 import ActionButton from "@/components/ActionButton";
 import Chip from "@/components/Chip";
@@ -31,17 +31,19 @@ export default function EditorScreen({ route, navigation }: NativeStackScreenPro
   const { form, errors, refusals, restored, writeFailed, change, save } = useEditor(id);
 
   const scroll = useRef<ScrollView>(null);
-  const places = useRef<Partial<Record<FormField, number>>>({});
+  const [places] = useState(() => new Map<FormField, number>());
   const showFirstError = useEffectEvent(() => {
     const first = TOP_TO_BOTTOM.find((name) => errors[name]);
-    if (first) scroll.current?.scrollTo({ y: Math.max(0, (places.current[first] ?? 0) - 16) });
+    if (first) scroll.current?.scrollTo({ y: Math.max(0, (places.get(first) ?? 0) - 16) });
   });
   useEffect(() => {
     if (refusals > 0) showFirstError();
   }, [refusals]);
-  const place = (name: FormField, y: number): void => {
-    places.current[name] = y;
-  };
+  const checked = (name: FormField) => ({
+    error: errors[name],
+    refusals,
+    onPlaced: (y: number) => void places.set(name, y),
+  });
 
   // Save sits in the header, where no keyboard reaches.
   return (
@@ -75,7 +77,7 @@ export default function EditorScreen({ route, navigation }: NativeStackScreenPro
           nameOf={capitalized}
           onChange={(type) => change((before) => withType(before, type))}
         />
-        <Field label="Title" error={errors.title} refusals={refusals} onPlaced={(y) => place("title", y)}>
+        <Field label="Title" {...checked("title")}>
           <TextBox
             testID="field-title"
             label="Title"
@@ -86,7 +88,7 @@ export default function EditorScreen({ route, navigation }: NativeStackScreenPro
             onChangeText={(title) => change({ title })}
           />
         </Field>
-        <Field label="Game" error={errors.game} refusals={refusals} onPlaced={(y) => place("game", y)}>
+        <Field label="Game" {...checked("game")}>
           <TextBox
             testID="field-game"
             label="Game"
@@ -102,9 +104,7 @@ export default function EditorScreen({ route, navigation }: NativeStackScreenPro
         <Field
           label="Duration"
           hint={errors.durationMin ? undefined : `Total ${playTime(typedDuration(form))}`}
-          error={errors.durationMin}
-          refusals={refusals}
-          onPlaced={(y) => place("durationMin", y)}
+          {...checked("durationMin")}
         >
           <View className="flex-row gap-4">
             {DURATION_BOXES.map(({ box, label, unit }) => (
@@ -128,12 +128,7 @@ export default function EditorScreen({ route, navigation }: NativeStackScreenPro
         <Field label="Status">
           <StatusPicker value={form.status} onChange={(status) => change({ status, statusChosen: true })} />
         </Field>
-        <Field
-          label="Date and time"
-          error={errors.occurredAt}
-          refusals={refusals}
-          onPlaced={(y) => place("occurredAt", y)}
-        >
+        <Field label="Date and time" {...checked("occurredAt")}>
           <MomentPicker
             testID="field-when"
             label="Date and time"
@@ -142,13 +137,7 @@ export default function EditorScreen({ route, navigation }: NativeStackScreenPro
             onChange={(moment) => change({ occurredAt: isValid(moment) ? moment.toISOString() : "" })}
           />
         </Field>
-        <Field
-          label="Tags"
-          hint={`${form.tags.length} of ${LIMITS.tags}`}
-          error={errors.tags}
-          refusals={refusals}
-          onPlaced={(y) => place("tags", y)}
-        >
+        <Field label="Tags" hint={`${form.tags.length} of ${LIMITS.tags}`} {...checked("tags")}>
           <TextBox
             testID="field-tags"
             label="Tags"
@@ -177,13 +166,7 @@ export default function EditorScreen({ route, navigation }: NativeStackScreenPro
             </View>
           )}
         </Field>
-        <Field
-          label="Notes"
-          hint={`${countCharacters(form.notes)} of ${LIMITS.notes}`}
-          error={errors.notes}
-          refusals={refusals}
-          onPlaced={(y) => place("notes", y)}
-        >
+        <Field label="Notes" hint={`${countCharacters(form.notes)} of ${LIMITS.notes}`} {...checked("notes")}>
           <TextBox
             testID="field-notes"
             label="Notes"

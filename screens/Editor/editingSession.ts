@@ -10,7 +10,7 @@ const DRAFT_DELAY_MS = 1000;
 const DRAFT_MAX_WAIT_MS = 1900;
 
 /** Everything that one opening of the editor writes. */
-export interface EditingSession {
+interface EditingSession {
   original: Entry | null;
   opening: EntryForm;
   restored: boolean;

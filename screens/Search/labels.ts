@@ -31,13 +31,12 @@ export function filterLabel(filter: Filter): string {
 export function wayOutLabel(way: WayOut, fruitless: Filter): string {
   switch (way.kind) {
     case "spelling":
+    case "closest":
       return `Search for “${way.filter.keyword}”`;
     case "group":
       return `Without ${groupLabel(fruitless, way.group)}`;
     case "allGroups":
       return "The keyword alone";
-    case "quotes":
-      return "Without the quotes";
     case "word":
       return `Without “${way.word}”`;
     case "keyword":

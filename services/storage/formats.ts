@@ -10,7 +10,7 @@ export const EMPTY: Stored = { entries: [], draft: null, recentFilters: [], sett
 export const STORED_KEYS = Object.keys(EMPTY) as StoredKey[];
 
 /** How one key's JSON is checked. A list is checked item by item, so that one bad item costs no other. */
-export type Format =
+type Format =
   | { list: true; keep: (items: unknown[]) => unknown[]; mend: (items: unknown[]) => unknown[] }
   | { list: false; schema: z.ZodType };
 

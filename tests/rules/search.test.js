@@ -223,6 +223,12 @@ describe("ways out", () => {
     ["daggre hollwo", "dagger hollow"],
   ])("%s offers %s", (keyword, spelling) => expect(ways({ keyword })).toContainEqual(["spelling", spelling, 1]));
 
+  test("half a memory, typed as a sentence, offers the words that are there", () => {
+    expect(ways({ keyword: "that dagger, the baron, some time last spring" })).toEqual([
+      ["closest", "dagger baron", 1],
+    ]);
+  });
+
   test("only changes that find something are offered", () => {
     expect(ways({ keyword: "zzzzzz" })).toEqual([]);
     expect(ways({ keyword: "goblin", types: ["quest"], statuses: ["completed"] })).toEqual([
@@ -231,7 +237,7 @@ describe("ways out", () => {
     ]);
     expect(ways({ keyword: "goblin", types: ["quest"], game: "Gone" })).toEqual([["allGroups", "goblin", 1]]);
     expect(ways({ keyword: "goblin wizard" })).toEqual([["word", "goblin", 1]]);
-    expect(ways({ keyword: '"dagger baron"' })).toContainEqual(["quotes", "dagger baron", 1]);
+    expect(ways({ keyword: '"dagger baron"' })).toContainEqual(["closest", "dagger baron", 1]);
   });
 });
 
