@@ -22,9 +22,9 @@ export interface Marker {
   plain: boolean;
 }
 
-/** What a reader sees as one character: a flag, or a base with its marks, skin tone and joined emoji. */
+/** What a reader sees as one character: a flag or other base, with its marks, skin tone and joined emoji. */
 const CHARACTER = new RegExp(
-  `[\\u{1f1e6}-\\u{1f1ff}]{2}|[^](?:${JOINER.source}|[\\u{1f3fb}-\\u{1f3ff}\\u{e0020}-\\u{e007f}]|\\u200d[^]?)*`,
+  `(?:[\\u{1f1e6}-\\u{1f1ff}]{2}|[^])(?:${JOINER.source}|[\\u{1f3fb}-\\u{1f3ff}\\u{e0020}-\\u{e007f}]|\\u200d[^]?)*`,
   "gu",
 );
 

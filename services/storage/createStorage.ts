@@ -43,6 +43,16 @@ export function createStorage(device: Device): Storage {
     return read;
   }
 
+  /** iOS keeps a failed write in memory and may flush it later, so the old text is put back. */
+  async function commit(name: string, text: string | null, old: string | null): Promise<void> {
+    try {
+      await put(name, text);
+    } catch (error) {
+      await put(name, old).catch(ignore);
+      throw error;
+    }
+  }
+
   async function settlePending(): Promise<void> {
     const [pending] = await device.getMany([PENDING]);
     if (pending === null) return;
@@ -69,7 +79,7 @@ export function createStorage(device: Device): Storage {
     await settlePending();
 
     const after = new Map<StoredKey, Held>();
-    let undo = async (): Promise<void> => undefined;
+
     try {
       for (const [key, state] of before) {
         await setAside(device, state);
@@ -78,11 +88,8 @@ export function createStorage(device: Device): Storage {
       const heads = [...after].map(([key, { head }]) => [key, head] as const);
       const [name, text] =
         heads.length === 1 ? heads[0] : ([PENDING, JSON.stringify(Object.fromEntries(heads))] as const);
-      // iOS keeps a failed write in memory and may flush it later, so the old text is put back first.
-      undo = () => put(name, name === PENDING ? null : (before.get(name)?.head ?? null));
-      await put(name, text);
+      await commit(name, text, name === PENDING ? null : (before.get(name)?.head ?? null));
     } catch (error) {
-      await undo().catch(ignore);
       await sweep([...before.keys()]).catch(ignore);
       throw error;
     }
@@ -102,7 +109,7 @@ export function createStorage(device: Device): Storage {
     saveTogether,
     async remove(key) {
       await settlePending();
-      await put(key, null);
+      await commit(key, null, (await current(key)).head);
       await sweep([key]);
     },
     removeSetAside: async () => device.removeMany(await namesUnder(device, SET_ASIDE)),

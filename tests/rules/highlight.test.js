@@ -23,6 +23,7 @@ test.each([
   ["baron dagger", "A dagger, the Baron", "A [dagger], the [Baron]"],
   ["a boss", "a boss at last", "[a boss] at last"],
   ["👩", "👩‍👧!", "[👩‍👧]!"],
+  ["ﾞ", "🇵🇱ﾞ!", "[🇵🇱ﾞ]!"],
   ["<b>", "<b>bold</b>", "[<b>]bold</b>"],
   ["'", "don't", "don[']t"],
 ])("%s in %s", (keyword, text, expected) => expect(show(runsOf(keyword, text))).toBe(expected));

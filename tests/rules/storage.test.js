@@ -146,6 +146,18 @@ describe.each(["android", "ios"])("on %s", (platform) => {
     expect(outcomes).toEqual(new Set([false, true]));
   });
 
+  test("after a Clear that fails at any write, the next launch has what the screen showed", async () => {
+    for (let at = 0, cleared = false; !cleared; at++) {
+      store.reset(platform);
+      await put(before);
+      store.failWrite(at);
+      cleared = await succeeds(eraseHistory());
+      const shown = held();
+      expect([before.entries, []]).toContainEqual(shown.entries);
+      expect(await relaunch()).toEqual(shown);
+    }
+  });
+
   test("storage that fills halfway through an import changes nothing and gets its room back", async () => {
     store.reset(platform);
     await put(before);
