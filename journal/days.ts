@@ -20,18 +20,25 @@ export function entriesOn(entries: Entry[], day: number): Entry[] {
 
 /** Consecutive local days, ending today or yesterday, that each have a session longer than zero. */
 export function streakDays(entries: Entry[], now: number): number {
+  const text = (time: number): string => new Date(time).toISOString();
   let streak = 0;
-  let counted = shiftDay(now, 1);
-  let needed = shiftDay(now, -1);
-  for (let at = firstBefore(entries, counted); at < entries.length; at++) {
-    const entry = entries[at];
-    if (entry.type !== "session" || entry.durationMin === 0) continue;
-    const time = Date.parse(entry.occurredAt);
-    if (time >= counted) continue;
-    if (time < needed) break;
-    counted = streak === 0 ? dayStart(time) : needed;
-    needed = dayStart(counted - 1);
+  // The next session must be dated from `needed` up to `counted`. As text, so that no entry's date is parsed.
+  let day = shiftDay(now, -1);
+  let needed = text(day);
+  let counted = text(shiftDay(now, 1));
+  const today = text(dayStart(now));
+  for (let at = 0; at < entries.length; at++) {
+    const { occurredAt, type, durationMin } = entries[at];
+    if (occurredAt >= counted) continue;
+    if (occurredAt < needed) break;
+    if (type !== "session" || durationMin === 0) continue;
     streak++;
+    if (occurredAt >= today) counted = today;
+    else {
+      counted = needed;
+      day = dayStart(day - 1);
+      needed = text(day);
+    }
   }
   return streak;
 }

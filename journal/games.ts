@@ -22,12 +22,16 @@ export function gamesOf(entries: Entry[]): Map<string, Game> {
   const known = gamesByJournal.get(entries);
   if (known) return known;
   const games = new Map<string, Game>();
+  const bySpelling = new Map<string, Game>();
   for (let at = 0; at < entries.length; at++) {
     const { game: name, createdAt, type, durationMin } = entries[at];
-    const key = gameKey(name);
-    let game = games.get(key);
-    if (!game)
-      games.set(key, (game = { key, name, namedAt: createdAt, totalMin: 0, sessionCount: 0, loggedAt: createdAt }));
+    let game = bySpelling.get(name);
+    if (!game) {
+      const key = gameKey(name);
+      game = games.get(key) ?? { key, name, namedAt: createdAt, totalMin: 0, sessionCount: 0, loggedAt: createdAt };
+      games.set(key, game);
+      bySpelling.set(name, game);
+    }
     if (createdAt <= game.namedAt) {
       game.name = name;
       game.namedAt = createdAt;

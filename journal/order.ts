@@ -25,7 +25,10 @@ export function firstBefore(entries: Entry[], time: number): number {
 }
 
 export function withoutEntry(entries: Entry[], id: string): Entry[] {
-  return entries.filter((entry) => entry.id !== id);
+  const next = entries.slice();
+  const at = next.findIndex((entry) => entry.id === id);
+  if (at >= 0) next.splice(at, 1);
+  return next;
 }
 
 /** Adds the entry, or replaces the one with its id. */

@@ -1,6 +1,6 @@
 import type { OnProgress, Work } from "@/types/work";
 
-const SLICE_MS = 8;
+const SLICE_MS = 5;
 
 /** Runs long work a few milliseconds at a time. The first slice runs before this returns. */
 export async function runInSlices<Result>(work: Work<Result>, onProgress?: OnProgress): Promise<Result> {
