@@ -79,7 +79,9 @@ test("Cancel asks only about a dirty form, and Delete always asks", async ({ app
   await app.answer("Discard");
   await expect(app.text("Boss run")).toBeVisible();
   await app.button("Delete").click();
+  await app.dialog().waitFor();
   await app.page.keyboard.press("Escape");
+  await expect(app.dialog()).toBeHidden();
   await app.button("Delete").click();
   await app.answer("Delete");
   await expect(app.text("No entries yet")).toBeVisible();
