@@ -22,6 +22,7 @@ function putInOrder(list: Element): void {
 export default function ListCell({
   index,
   ref,
+  onLayout,
   ...props
 }: ViewProps & { index: number; ref?: Ref<HTMLElement | null> }) {
   const cell = useRef<View & HTMLElement>(null);
@@ -33,5 +34,7 @@ export default function ListCell({
     // After the other cells of this render have noted theirs.
     queueMicrotask(() => element.parentElement && putInOrder(element.parentElement));
   }, [index]);
-  return <View ref={cell} {...props} />;
+  // A browser reports a layout late, and FlashList throws on one for a row that has gone since.
+  const isStillThere = (): boolean => cell.current !== null && indexOf.get(cell.current) === index;
+  return <View ref={cell} onLayout={(event) => isStillThere() && onLayout?.(event)} {...props} />;
 }
