@@ -292,8 +292,8 @@ test.describe("on 10,000 entries", () => {
 test("a row that is measured after it has left the results raises no error", async ({ app }) => {
   await open(app);
   await app.page.clock.pauseAt(NOW + 600_000);
-  // A new width has every row measured on a timer, which is held until the results have shrunk.
-  await app.page.setViewportSize({ width: 360, height: 844 });
+  // A new height has every row measured on a timer, which is held until the results have shrunk.
+  await app.page.addStyleTag({ content: "[data-testid=entry-row] { height: 70px }" });
   await app.page.screenshot();
   await app.id("chip-type-quest").dispatchEvent("click");
   await expect(app.rows()).toHaveCount(1);
