@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { Text, View } from "react-native";
 import { useJustSaved } from "@/hooks/useJustSaved";
 import type { Entry } from "@/journal/entry";
-import { highlight, markerFor } from "@/search/highlight";
+import { hasMatch, highlight, markerFor } from "@/search/highlight";
 import { parseKeyword } from "@/search/keyword";
 import { snippetOf } from "@/search/snippet";
 import { capitalized, clockTime, playTime, shortDate } from "@/utils/text";
@@ -46,7 +46,7 @@ export default function EntryRow({ entry, game, dated = false, keyword = "", onO
         <View className="flex-1">
           <View className="flex-row items-center gap-2">
             <Text
-              numberOfLines={titleRuns.some(({ match }) => match) ? undefined : 2}
+              numberOfLines={hasMatch(titleRuns) ? undefined : 2}
               className="flex-1 text-left text-base font-bold text-white"
             >
               <Marked runs={titleRuns} />
@@ -58,7 +58,7 @@ export default function EntryRow({ entry, game, dated = false, keyword = "", onO
           <View className="flex-row items-center gap-2">
             {!dated && <Text className="font-display text-sm text-dim">{when}</Text>}
             <Text
-              numberOfLines={gameRuns.some(({ match }) => match) ? undefined : 1}
+              numberOfLines={hasMatch(gameRuns) ? undefined : 1}
               className="flex-1 text-left text-sm font-semibold text-dim"
             >
               <Marked runs={gameRuns} />

@@ -105,6 +105,10 @@ export function runsIn(text: string, matches: Range[], window: Range = { start: 
   return runs;
 }
 
+export function hasMatch(runs: Run[]): boolean {
+  return runs.some(({ match }) => match);
+}
+
 export function highlight(text: string, marker: Marker): Run[] {
   return runsIn(text, rangesByNeedle(text, marker).flat());
 }

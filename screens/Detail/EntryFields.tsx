@@ -7,7 +7,7 @@ import Marked from "@/components/Marked";
 import Section from "@/components/Section";
 import StatusTag from "@/components/StatusTag";
 import type { Entry } from "@/journal/entry";
-import { highlight, markerFor, type Run } from "@/search/highlight";
+import { hasMatch, highlight, markerFor } from "@/search/highlight";
 import { parseKeyword } from "@/search/keyword";
 import { clockTime, playTime, shortDate } from "@/utils/text";
 
@@ -15,7 +15,6 @@ import { clockTime, playTime, shortDate } from "@/utils/text";
 const CLEARANCE = 0.3;
 const NOTES_TEXT = "text-base text-white";
 
-const hasMatch = (runs: Run[]): boolean => runs.some(({ match }) => match);
 const stamp = (instant: string): string => `${shortDate(instant)}, ${clockTime(instant)}`;
 
 type Measure = "view" | "tagsEnd" | "notesTop" | "notesLead";

@@ -2,7 +2,8 @@ import { Text } from "react-native";
 import ChipRow from "@/components/ChipRow";
 import Touch from "@/components/Touch";
 import { toggled } from "@/search/filter";
-import { capitalized, entryCount } from "@/utils/text";
+import { capitalized } from "@/utils/text";
+import { optionLook } from "./optionLook";
 
 interface Props<Option extends string> {
   group: "type" | "status";
@@ -25,23 +26,19 @@ export default function CountChips<Option extends string>({
       {options.map((option) => {
         const checked = chosen.includes(option);
         const count = countOf?.(option);
-        const [box, name, figure] = checked
-          ? ["border-accent bg-accent", "text-black", "text-black"]
-          : count === 0
-            ? ["border-white/10", "text-white/50", "text-white/50"]
-            : ["border-transparent bg-white/10", "text-white", "text-dim"];
+        const { box, text, quietText, label } = optionLook(capitalized(option), count, checked);
         return (
           <Touch
             key={option}
             role="checkbox"
             aria-checked={checked}
-            aria-label={count === undefined ? capitalized(option) : `${capitalized(option)}, ${entryCount(count)}`}
+            aria-label={label}
             testID={`chip-${group}-${option}`}
             onPress={() => onChange(toggled(chosen, option))}
             className={`grow items-center justify-center rounded-full border px-1 ${box}`}
           >
-            <Text className={`text-sm font-bold ${name}`}>{capitalized(option)}</Text>
-            <Text className={`font-display text-xs ${figure}`}>{count ?? "–"}</Text>
+            <Text className={`text-sm font-bold ${text}`}>{capitalized(option)}</Text>
+            <Text className={`font-display text-xs ${quietText}`}>{count ?? "–"}</Text>
           </Touch>
         );
       })}

@@ -2,7 +2,7 @@ import Check from "lucide-react-native/icons/check";
 import { Text } from "react-native";
 import Glyph from "@/components/Glyph";
 import Touch, { type TouchProps } from "@/components/Touch";
-import { entryCount } from "@/utils/text";
+import { optionLook } from "./optionLook";
 
 interface Props extends Pick<TouchProps, "role" | "onPress"> {
   name: string;
@@ -11,16 +11,12 @@ interface Props extends Pick<TouchProps, "role" | "onPress"> {
 }
 
 export default function OptionRow({ name, count, checked, role, onPress }: Props) {
-  const [box, text] = checked
-    ? ["border-accent bg-accent", "text-black"]
-    : count === 0
-      ? ["border-white/10", "text-white/50"]
-      : ["border-transparent bg-white/10", "text-white"];
+  const { box, text, label } = optionLook(name, count, checked);
   return (
     <Touch
       role={role}
       aria-checked={checked}
-      aria-label={count === undefined ? name : `${name}, ${entryCount(count)}`}
+      aria-label={label}
       onPress={onPress}
       className={`mb-2 flex-row items-center gap-2 rounded-2xl border px-4 py-3 ${box}`}
     >
