@@ -7,4 +7,11 @@
   :where([dir="auto"]) {
     min-width: 0;
   }
+
+  /* The status picker takes no class names. The view around it draws its focus ring. */
+  select {
+    font-size: 17px !important;
+    font-weight: 600;
+    outline: none;
+  }
 }

@@ -1,3 +1,5 @@
+import type { Status } from "@/journal/entry";
+
 export type MomentMode = "date" | "time" | "datetime";
 
 export interface MomentPickerProps {
@@ -7,4 +9,9 @@ export interface MomentPickerProps {
   value: Date;
   onChange: (value: Date) => void;
   testID?: string;
+}
+
+export interface StatusPickerProps {
+  value: Status;
+  onChange: (status: Status) => void;
 }

@@ -2,10 +2,14 @@ import { Picker } from "@react-native-picker/picker";
 import { View } from "react-native";
 import { usePalette } from "@/hooks/useSettings";
 import { STATUSES, type Status } from "@/journal/entry";
+import type { StatusPickerProps } from "@/types/pickers";
 import { capitalized } from "@/utils/text";
 
-/** A wheel on iOS, a drop-down on Android and in a browser. None of them takes class names. */
-export default function StatusPicker({ value, onChange }: { value: Status; onChange: (status: Status) => void }) {
+/**
+ * A drop-down, on Android and in a browser. Only the view around it may have an outline, border, corner or shadow:
+ * on Android those replace the picker's background, and its colour setters then crash the app.
+ */
+export default function StatusPicker({ value, onChange }: StatusPickerProps) {
   const { text, raised } = usePalette();
   const colors = { color: text, backgroundColor: raised };
   return (
@@ -18,8 +22,7 @@ export default function StatusPicker({ value, onChange }: { value: Status; onCha
         // Android sends null when its menu closes on nothing.
         onValueChange={(status) => onChange(status ?? value)}
         dropdownIconColor={text}
-        style={{ ...colors, minHeight: 48, fontSize: 17, fontWeight: "600", outlineWidth: 0, outlineStyle: "solid" }}
-        itemStyle={{ color: text, height: 112, fontSize: 17 }}
+        style={{ ...colors, minHeight: 48 }}
       >
         {STATUSES.map((status) => (
           <Picker.Item key={status} value={status} label={capitalized(status)} color={text} style={colors} />
