@@ -1,8 +1,9 @@
 import type { OnProgress, Work } from "@/types/work";
 
-const SLICE_MS = 5;
+/** On a phone each pause lasts until the next frame, so a slice takes most of a frame's 16.7 ms. */
+const SLICE_MS = 12;
 
-/** Runs long work a few milliseconds at a time. The first slice runs before this returns. */
+/** Runs long work a slice at a time. The first slice runs before this returns. */
 export async function runInSlices<Result>(work: Work<Result>, onProgress?: OnProgress): Promise<Result> {
   let deadline = performance.now() + SLICE_MS;
   for (;;) {
