@@ -13,6 +13,7 @@ export default defineConfig({
   use: {
     baseURL: `http://localhost:${port}`,
     viewport: { width: 390, height: 844 },
+    locale: "en-GB",
     timezoneId: "Europe/Berlin",
     actionTimeout: 15_000,
     launchOptions: launchOptions(),

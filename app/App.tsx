@@ -8,6 +8,7 @@ import { ErrorBoundary } from "react-error-boundary";
 import { View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+import DoubleTapShield from "@/components/DoubleTapShield";
 import QuestionHost from "@/components/QuestionHost";
 import ThemeScope from "@/components/ThemeScope";
 import { usePalette } from "@/hooks/useSettings";
@@ -42,6 +43,7 @@ export default function App() {
             </ErrorBoundary>
           </View>
           <QuestionHost />
+          <DoubleTapShield />
           <StatusBar style="light" />
         </ThemeScope>
       </SafeAreaProvider>

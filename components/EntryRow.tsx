@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { Text, View } from "react-native";
+import { useIs24Hour } from "@/hooks/useClock";
 import { useJustSaved } from "@/hooks/useJustSaved";
 import type { Entry } from "@/journal/entry";
 import { hasMatch, highlight, markerFor } from "@/search/highlight";
@@ -28,8 +29,7 @@ export default function EntryRow({ entry, game, dated = false, keyword = "", onO
   const marker = markerFor(entry, parseKeyword(keyword));
   const snippet = snippetOf(entry, marker);
   const titleRuns = highlight(entry.title, marker);
-  const gameRuns = highlight(game, marker);
-  const time = clockTime(entry.occurredAt);
+  const time = clockTime(entry.occurredAt, useIs24Hour());
   const when = dated ? `${shortDate(entry.occurredAt)} · ${time}` : time;
 
   const open = (): void => {
@@ -37,7 +37,7 @@ export default function EntryRow({ entry, game, dated = false, keyword = "", onO
     navigation.navigate("Detail", { id: entry.id, keyword });
   };
 
-  // A line that holds a match is never cut short.
+  // A title that holds a match is never cut short. Nor is a game, since games of a series differ at the end.
   return (
     <Touch testID="entry-row" onPress={open} className="gap-1 rounded-3xl bg-white/10 py-2.5 pl-2.5 pr-3.5">
       {justSaved && <Glow />}
@@ -55,22 +55,15 @@ export default function EntryRow({ entry, game, dated = false, keyword = "", onO
               {playTime(entry.durationMin)}
             </Text>
           </View>
-          <View className="flex-row items-center gap-2">
-            {!dated && <Text className="font-display text-sm text-dim">{when}</Text>}
-            <Text
-              numberOfLines={hasMatch(gameRuns) ? undefined : 1}
-              className="flex-1 text-left text-sm font-semibold text-dim"
-            >
-              <Marked runs={gameRuns} />
+          <View className="flex-row flex-wrap items-center gap-x-2">
+            <Text className="shrink grow-[1000] text-left text-sm font-semibold text-dim">
+              <Marked runs={highlight(game, marker)} />
             </Text>
-            {!dated && <StatusTag status={entry.status} />}
-          </View>
-          {dated && (
-            <View className="flex-row items-center gap-2">
-              <Text className="flex-1 font-display text-xs text-dim">{when}</Text>
+            <View className="shrink grow flex-row items-center justify-between gap-2">
+              <Text className="shrink font-display text-xs text-dim">{when}</Text>
               <StatusTag status={entry.status} />
             </View>
-          )}
+          </View>
         </View>
       </View>
       {snippet.length > 0 && (

@@ -1,6 +1,7 @@
 import { Modal, ScrollView, Text, View } from "react-native";
 import { useQuestion } from "@/hooks/useQuestion";
 import ActionButton from "./ActionButton";
+import DoubleTapShield from "./DoubleTapShield";
 import ThemeScope from "./ThemeScope";
 
 /** A browser has no dialog with named buttons, so this draws one. */
@@ -29,6 +30,7 @@ export default function QuestionHost() {
             <ActionButton label={dismiss} tone="quiet" onPress={() => answer(null)} />
           </View>
         </ScrollView>
+        <DoubleTapShield />
       </ThemeScope>
     </Modal>
   );

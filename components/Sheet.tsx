@@ -1,20 +1,23 @@
 import type { ReactNode } from "react";
 import { KeyboardAvoidingView, Modal, Pressable, Text, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { recordTap } from "@/hooks/useLastTap";
 import ActionButton from "./ActionButton";
+import DoubleTapShield from "./DoubleTapShield";
 import ThemeScope from "./ThemeScope";
 
 interface Props {
   title: string;
   /** Takes all the height that it can, so that narrowing a list does not move it. */
   tall?: boolean;
+  onShow?: () => void;
   onClose: () => void;
   /** In place of a Done button that only closes. */
   action?: ReactNode;
   children: ReactNode;
 }
 
-export default function Sheet({ title, tall = false, onClose, action, children }: Props) {
+export default function Sheet({ title, tall = false, onShow, onClose, action, children }: Props) {
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal
@@ -23,6 +26,7 @@ export default function Sheet({ title, tall = false, onClose, action, children }
       navigationBarTranslucent
       animationType="fade"
       aria-label={title}
+      onShow={onShow}
       onRequestClose={onClose}
     >
       <ThemeScope>
@@ -43,12 +47,16 @@ export default function Sheet({ title, tall = false, onClose, action, children }
             <Pressable
               accessible={false}
               tabIndex={-1}
-              onPress={onClose}
+              onPress={(event) => {
+                recordTap(event);
+                onClose();
+              }}
               className={tall ? "" : "grow"}
               style={{ height: top + 48 }}
             />
           </View>
         </KeyboardAvoidingView>
+        <DoubleTapShield />
       </ThemeScope>
     </Modal>
   );

@@ -1,15 +1,22 @@
-import type { Ref } from "react";
-import { TextInput, type TextInputProps } from "react-native";
+import type { Ref, RefObject } from "react";
+import { Platform, TextInput, type TextInputProps } from "react-native";
 import { usePalette } from "@/hooks/useSettings";
 
 interface Props extends TextInputProps {
   label: string;
   invalid?: boolean;
+  /** The input that Return moves on to. */
+  next?: RefObject<TextInput | null>;
   ref?: Ref<TextInput>;
 }
 
-export default function TextBox({ label, invalid = false, className = "", ...props }: Props) {
+/** Keeps the keyboard up on Return. A browser knows only the older `blurOnSubmit`. */
+const MOVE_ON = { enterKeyHint: "next", submitBehavior: "submit", blurOnSubmit: false } as const;
+
+export default function TextBox({ label, invalid = false, next, className = "", ...props }: Props) {
   const palette = usePalette();
+  // A placeholder is set in the field's own font, and must not pass for a value.
+  const font = props.value === "" ? "font-normal italic" : props.multiline ? "font-normal" : "font-semibold";
   return (
     <TextInput
       aria-label={label}
@@ -17,8 +24,12 @@ export default function TextBox({ label, invalid = false, className = "", ...pro
       autoComplete="off"
       keyboardAppearance="dark"
       placeholderTextColor={palette.dim}
-      selectionColor={palette.accent}
-      className={`min-h-12 min-w-0 rounded-2xl border-2 bg-white/10 px-4 py-2 text-[17px] font-semibold text-white web:outline-none ${invalid ? "border-danger" : "border-transparent focus:border-accent"} ${className}`}
+      // Android paints a selection solid behind the white text, while iOS tints it, and its cursor, with this colour.
+      selectionColor={Platform.OS === "android" ? palette.selection : palette.accent}
+      cursorColor={palette.accent}
+      selectionHandleColor={palette.accent}
+      className={`min-h-12 min-w-0 rounded-2xl border-2 bg-white/10 px-4 py-2 text-[17px] text-white web:outline-none ${font} ${invalid ? "border-danger" : "border-transparent focus:border-accent"} ${className}`}
+      {...(next && { ...MOVE_ON, onSubmitEditing: () => next.current?.focus() })}
       {...props}
     />
   );

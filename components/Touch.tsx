@@ -1,4 +1,5 @@
-import { Pressable, type PressableProps } from "react-native";
+import { Pressable, type GestureResponderEvent, type PressableProps } from "react-native";
+import { recordTap } from "@/hooks/useLastTap";
 import { haptics } from "@/services/haptics";
 import { pressOnSpace } from "@/utils/spaceKey";
 
@@ -10,7 +11,10 @@ export interface TouchProps extends Omit<PressableProps, "onPress" | "role"> {
 /** Everything that can be tapped: thumb-sized, dimmed while pressed, and with a tick when it makes a selection. */
 export default function Touch({ onPress, role = "button", className = "", ...props }: TouchProps) {
   const selects = role !== "button";
-  const press = (): void => {
+  const toggles = role === "checkbox" || role === "switch";
+  const press = (event?: GestureResponderEvent): void => {
+    // A toggle stays where it is, so a second tap on it is meant for it.
+    if (!toggles) recordTap(event);
     if (selects) haptics.tick();
     onPress();
   };

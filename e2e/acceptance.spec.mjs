@@ -18,7 +18,7 @@ test("check 2: a session of 95 minutes shows on Home and the Timeline", async ({
   await app.relaunch();
   await app.tab("timeline");
   await expect(app.page.getByRole("heading")).toHaveText(["Timeline", "July 2026", "Today · Tuesday 14 Jul"]);
-  await expect(app.rows()).toHaveText(/Boss run.*1:35.*12:00.*Hollow Depths.*Completed/);
+  await expect(app.rows()).toHaveText(/Boss run.*1:35.*Hollow Depths.*12:00.*Completed/);
 });
 
 test("check 3: a duration of 2000 blocks Save with a range error", async ({ app }) => {

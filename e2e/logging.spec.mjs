@@ -63,7 +63,7 @@ test("pasted text is not cut, and the first error is scrolled into view", async 
   await expect(app.text("Title is required")).toBeInViewport();
   await app.fill({ title: "Fine" });
   await app.id("save-entry").click();
-  await expect(app.text("Use at most 5000 characters (this has 5001)")).toBeInViewport();
+  await expect(app.text("Use at most 5,000 characters (this has 5,001)")).toBeInViewport();
   await expect(app.id("field-notes")).toHaveValue("n".repeat(5001));
 });
 
@@ -212,6 +212,6 @@ test("a large import shows its progress", async ({ app }) => {
   });
   await app.pickFile(makeJournal(5000, 1, NOW));
   await app.id("import-merge").click();
-  await expect(app.id("import-result")).toContainText("Added 5000 entries and updated 0");
+  await expect(app.id("import-result")).toContainText("Added 5,000 entries and updated 0");
   expect(await app.page.evaluate(() => [...window.steps].join())).toMatch(/Checking\d+%.*Saving[1-9]\d*%/);
 });

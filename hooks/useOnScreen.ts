@@ -1,6 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
 import { useStore, type StoreApi } from "zustand";
+import { waitingDraft, type Draft } from "@/journal/draft";
 import type { Entry } from "@/journal/entry";
 import { useClock } from "./useClock";
 import { useStored } from "./useStored";
@@ -20,6 +21,10 @@ const clock = useClock;
 
 export function useEntries(): Entry[] {
   return useOnScreen(stored, (state) => state.entries);
+}
+
+export function useWaitingDraft(): Draft | null {
+  return waitingDraft({ entries: useEntries(), draft: useOnScreen(stored, (state) => state.draft) });
 }
 
 export function useToday(): number {

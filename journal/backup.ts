@@ -2,6 +2,7 @@ import { format } from "date-fns/format";
 import { z } from "zod";
 import type { Work } from "@/types/work";
 import { entrySchema, type Entry } from "./entry";
+import { formatCount } from "./formatCount";
 import { newestFirst } from "./order";
 import { settingsSchema, type Settings } from "./settings";
 
@@ -67,9 +68,9 @@ export function* readBackup(bytes: Uint8Array): Work<Backup> {
   for (const item of file.entries) {
     const number = entries.length + 1;
     const entry = compiled.safeParse(item);
-    if (!entry.success) throw refusal(`Entry ${number}`, entry.error);
+    if (!entry.success) throw refusal(`Entry ${formatCount(number)}`, entry.error);
     const twin = numberById.get(entry.data.id);
-    if (twin) throw new BackupError(`Entry ${number}, id: Repeats the id of entry ${twin}.`);
+    if (twin) throw new BackupError(`Entry ${formatCount(number)}, id: Repeats the id of entry ${formatCount(twin)}.`);
     numberById.set(entry.data.id, number);
     entries.push(entry.data);
     if (number % 50 === 0) yield number / file.entries.length;

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { formatCount } from "./formatCount";
 
 export const ENTRY_TYPES = ["session", "quest", "milestone"] as const;
 export const STATUSES = ["planned", "playing", "completed", "dropped"] as const;
@@ -26,7 +27,8 @@ const text = z.string(expecting("text"));
 
 function upTo(limit: number, schema: z.ZodString): z.ZodString {
   return schema.refine((value) => value.length <= limit || countCharacters(value) <= limit, {
-    error: ({ input }) => `Use at most ${limit} characters (this has ${countCharacters(String(input))})`,
+    error: ({ input }) =>
+      `Use at most ${formatCount(limit)} characters (this has ${formatCount(countCharacters(String(input)))})`,
   });
 }
 
@@ -95,3 +97,8 @@ export const entrySchema = z.object(
 );
 
 export type Entry = z.infer<typeof entrySchema>;
+
+/** A Planned session lies ahead, and so is in no game's figures. */
+export function isPlayedSession({ type, status }: Entry): boolean {
+  return type === "session" && status !== "planned";
+}

@@ -1,8 +1,16 @@
-import type { Entry } from "./entry";
+import { isPlayedSession, type Entry } from "./entry";
 import { rememberByText } from "./remember";
 
 /** Two spellings name the same game when their keys are equal. */
-export const gameKey = rememberByText((name) => name.trim().toLowerCase().normalize("NFC").replace(/[‘’ʼ]/g, "'"));
+export const gameKey = rememberByText((name) =>
+  name
+    .replace(/[™®©]\ufe0f?/g, "")
+    .trim()
+    .replace(/\s+/g, " ")
+    .toLowerCase()
+    .normalize("NFC")
+    .replace(/[‘’ʼ]/g, "'"),
+);
 
 export interface Game {
   key: string;
@@ -24,7 +32,8 @@ export function gamesOf(entries: Entry[]): Map<string, Game> {
   const games = new Map<string, Game>();
   const bySpelling = new Map<string, Game>();
   for (let at = 0; at < entries.length; at++) {
-    const { game: name, createdAt, type, durationMin } = entries[at];
+    const entry = entries[at];
+    const { game: name, createdAt, durationMin } = entry;
     let game = bySpelling.get(name);
     if (!game) {
       const key = gameKey(name);
@@ -36,7 +45,7 @@ export function gamesOf(entries: Entry[]): Map<string, Game> {
       game.name = name;
       game.namedAt = createdAt;
     } else if (createdAt > game.loggedAt) game.loggedAt = createdAt;
-    if (type === "session") {
+    if (isPlayedSession(entry)) {
       game.totalMin += durationMin;
       game.sessionCount++;
     }

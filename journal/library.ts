@@ -1,11 +1,11 @@
-import type { Entry } from "./entry";
+import { isPlayedSession, type Entry } from "./entry";
 import { gameKey, gamesOf, type Game } from "./games";
 import { firstBefore } from "./order";
 
 export type LibraryOrder = "time" | "name";
 
 export interface GameSummary extends Game {
-  /** The latest session that is not in the future. */
+  /** The latest played session that is not in the future. */
   lastPlayedAt: string | null;
 }
 
@@ -24,10 +24,10 @@ export function libraryOf(entries: Entry[], now: number, order: LibraryOrder): G
   const games = gamesOf(entries);
   const lastPlayed = new Map<string, string>();
   for (let at = firstBefore(entries, now + 1); at < entries.length && lastPlayed.size < games.size; at++) {
-    const { type, game, occurredAt } = entries[at];
-    if (type !== "session") continue;
-    const key = gameKey(game);
-    if (!lastPlayed.has(key)) lastPlayed.set(key, occurredAt);
+    const entry = entries[at];
+    if (!isPlayedSession(entry)) continue;
+    const key = gameKey(entry.game);
+    if (!lastPlayed.has(key)) lastPlayed.set(key, entry.occurredAt);
   }
   return [...games.values()]
     .map((game) => ({ ...game, lastPlayedAt: lastPlayed.get(game.key) ?? null }))

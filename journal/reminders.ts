@@ -1,5 +1,5 @@
 import { entriesOn, shiftDay } from "./days";
-import type { Entry } from "./entry";
+import { isPlayedSession, type Entry } from "./entry";
 
 /** iOS keeps no more pending notifications than this. */
 const MAX_PENDING = 64;
@@ -14,7 +14,7 @@ export function hourAndMinute(time: string): { hour: number; minute: number } {
 }
 
 /**
- * The days on which to remind, leaving out those of the coming week that already have a session.
+ * The days on which to remind, leaving out those of the coming week that already have a played session.
  * A repeating trigger cannot skip once, so such a weekday gets dated reminders for the weeks after it.
  * At least one weekday always repeats, so the plan never runs out.
  */
@@ -22,8 +22,7 @@ export function planReminders(entries: Entry[], time: string, now: number): Remi
   const { hour, minute } = hourAndMinute(time);
   const dueIn = (days: number): number => new Date(shiftDay(now, days)).setHours(hour, minute);
   const week = WEEK.map((day) => (dueIn(0) > now ? day : day + 1));
-  const hasSession = (day: number): boolean =>
-    entriesOn(entries, shiftDay(now, day)).some(({ type }) => type === "session");
+  const hasSession = (day: number): boolean => entriesOn(entries, shiftDay(now, day)).some(isPlayedSession);
   const quiet = week.filter(hasSession).slice(0, WEEK.length - 1);
   if (quiet.length === 0) return [{ repeat: "daily" }];
 

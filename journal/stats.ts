@@ -1,5 +1,5 @@
 import { entriesOn, streakDays } from "./days";
-import type { Entry, EntryType } from "./entry";
+import { isPlayedSession, type Entry, type EntryType } from "./entry";
 import { gamesOf, type Game } from "./games";
 import { byPlayTime } from "./library";
 
@@ -48,7 +48,7 @@ export function statsOf(entries: Entry[]): Stats {
     const tally = byType[entry.type];
     tally.total++;
     if (entry.status === "completed") tally.completed++;
-    if (entry.durationMin > toBeat && entry.type === "session") {
+    if (entry.durationMin > toBeat && isPlayedSession(entry)) {
       const place = longestSessions.filter((other) => other.durationMin >= entry.durationMin).length;
       longestSessions.splice(place, 0, entry);
       longestSessions.splice(TOP);

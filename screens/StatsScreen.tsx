@@ -9,6 +9,7 @@ import PageScroll from "@/components/PageScroll";
 import Section from "@/components/Section";
 import { useEntries } from "@/hooks/useOnScreen";
 import { ENTRY_TYPES } from "@/journal/entry";
+import { formatCount } from "@/journal/formatCount";
 import { gamesOf, shownName } from "@/journal/games";
 import { completionPercent, statsOf } from "@/journal/stats";
 import { capitalized, playTime } from "@/utils/text";
@@ -42,7 +43,7 @@ export default function StatsScreen() {
                       key={id}
                       testID={`completion-${id}`}
                       label={label}
-                      detail={`${tally.completed} of ${tally.total}`}
+                      detail={`${formatCount(tally.completed)} of ${formatCount(tally.total)}`}
                       figure={`${percent}%`}
                       share={percent / 100}
                     />
@@ -53,7 +54,7 @@ export default function StatsScreen() {
             {topGames.length === 0 ? (
               <Card>
                 <Text className="text-center text-base font-semibold text-dim">
-                  Log a session with a duration to see your longest sessions and top games.
+                  Log a played session with a duration to see your longest sessions and top games.
                 </Text>
               </Card>
             ) : (

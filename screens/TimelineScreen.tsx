@@ -6,6 +6,7 @@ import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { Text, View } from "react-native";
 import EntryRow from "@/components/EntryRow";
 import FirstEntryPrompt from "@/components/FirstEntryPrompt";
+import NewEntryButton from "@/components/NewEntryButton";
 import Page from "@/components/Page";
 import PageScroll from "@/components/PageScroll";
 import RowList from "@/components/RowList";
@@ -83,9 +84,12 @@ export default function TimelineScreen({ route }: BottomTabScreenProps<TabParams
           keyExtractor={keyOf}
           getItemType={kindOf}
           onEndReached={grow}
+          // Room for the last row to scroll clear of the floating button.
+          ListFooterComponent={<View className="h-16" />}
           onLoad={() => setLoaded(true)}
         />
       )}
+      <NewEntryButton />
     </Page>
   );
 }

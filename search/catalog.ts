@@ -1,4 +1,4 @@
-import { ENTRY_TYPES, STATUSES, type Entry } from "@/journal/entry";
+import { ENTRY_TYPES, isPlayedSession, STATUSES, type Entry } from "@/journal/entry";
 import { gameKey } from "@/journal/games";
 import { rememberByText } from "@/journal/remember";
 import type { Work } from "@/types/work";
@@ -23,7 +23,8 @@ export interface Doc {
   status: number;
   game: number;
   tags: number[];
-  sessionMin: number;
+  playedMin: number;
+  plannedMin: number;
 }
 
 /** One state of the journal, ready to be searched. */
@@ -67,7 +68,8 @@ function addDoc({ slots, gameIds, tagIds }: Catalog, entry: Entry): Doc {
     status: STATUSES.indexOf(entry.status),
     game: idOf(gameIds, gameKey(entry.game)),
     tags: entry.tags.map((tag) => idOf(tagIds, tag)),
-    sessionMin: entry.type === "session" ? entry.durationMin : 0,
+    playedMin: isPlayedSession(entry) ? entry.durationMin : 0,
+    plannedMin: entry.type === "session" && !isPlayedSession(entry) ? entry.durationMin : 0,
   };
   slots.push(doc);
   return doc;

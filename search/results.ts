@@ -18,7 +18,8 @@ export interface Results {
   together: Entry[];
   apart: Entry[];
   count: number;
-  sessionMin: number;
+  playedMin: number;
+  plannedMin: number;
   counts: Counts;
 }
 
@@ -69,7 +70,8 @@ export function narrow(catalog: Catalog, matches: Matches, filter: Filter, sort:
   const games = zeros(gameIds.size);
   const tags = zeros(tagIds.size);
   const periods = zeros(PERIODS.length);
-  let sessionMin = 0;
+  let playedMin = 0;
+  let plannedMin = 0;
 
   function sift(docs: Doc[]): Entry[] {
     const kept: Entry[] = [];
@@ -87,7 +89,8 @@ export function narrow(catalog: Catalog, matches: Matches, filter: Filter, sort:
       }
       if (faults === 0) {
         kept[count++] = doc.entry;
-        sessionMin += doc.sessionMin;
+        playedMin += doc.playedMin;
+        plannedMin += doc.plannedMin;
       } else if ((faults & (faults - 1)) !== 0) continue;
 
       // A document counts for a group when no other group shuts it out.
@@ -109,7 +112,8 @@ export function narrow(catalog: Catalog, matches: Matches, filter: Filter, sort:
     together,
     apart,
     count: together.length + apart.length,
-    sessionMin,
+    playedMin,
+    plannedMin,
     counts: {
       type: (type) => types[ENTRY_TYPES.indexOf(type)],
       status: (status) => statuses[STATUSES.indexOf(status)],

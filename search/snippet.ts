@@ -1,4 +1,5 @@
 import type { Entry } from "@/journal/entry";
+import { hashPrefix } from "@/journal/tags";
 import {
   charactersOf,
   highlight,
@@ -62,7 +63,7 @@ export function snippetOf(entry: Entry, marker: Marker): Run[] {
     else if (inNotes[needle].length > 0) anchors.push(inNotes[needle][0]);
   }
 
-  const parts = [...tags].map((tag) => [unmarked("#"), ...highlight(tag, marker)]);
+  const parts = [...tags].map((tag) => [unmarked(hashPrefix(tag)), ...highlight(tag, marker)]);
   if (anchors.length > 0) {
     const context = Math.floor(CONTEXT / (tags.size + 2 * anchors.length - 1));
     parts.push(noteFragments(entry.notes, inNotes.flat(), joinRanges(anchors), context));

@@ -1,5 +1,5 @@
+import type { Draft } from "@/journal/draft";
 import type { Entry } from "@/journal/entry";
-import type { Draft } from "@/journal/form";
 import type { Settings } from "@/journal/settings";
 import type { RecentFilter } from "@/search/recents";
 

@@ -1,5 +1,6 @@
 import { format } from "date-fns/format";
 import { isSameYear } from "date-fns/isSameYear";
+import { formatCount } from "@/journal/formatCount";
 
 export const SAVE_FAILED = "Couldn't save — storage full?";
 
@@ -13,22 +14,26 @@ export function playTime(minutes: number): string {
 }
 
 export function counted(count: number, one: string, many = `${one}s`): string {
-  return `${count} ${count === 1 ? one : many}`;
+  return `${formatCount(count)} ${count === 1 ? one : many}`;
 }
 
 export function entryCount(count: number): string {
   return counted(count, "entry", "entries");
 }
 
-export function clockTime(moment: Date | string): string {
-  return format(moment, "HH:mm");
+export function clockTime(moment: Date | string, is24Hour: boolean): string {
+  return format(moment, is24Hour ? "HH:mm" : "h:mm a");
 }
 
 export function shortDate(moment: Date | string): string {
   return format(moment, "d MMM yyyy");
 }
 
+/** With its weekday, and its year unless that is this year. */
+export function longDate(moment: number | string, today: number): string {
+  return format(moment, isSameYear(moment, today) ? "EEEE d MMM" : "EEEE d MMM yyyy");
+}
+
 export function dayHeading(day: number, today: number): string {
-  const date = format(day, isSameYear(day, today) ? "EEEE d MMM" : "EEEE d MMM yyyy");
-  return day === today ? `Today · ${date}` : date;
+  return day === today ? `Today · ${longDate(day, today)}` : longDate(day, today);
 }

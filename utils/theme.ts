@@ -13,7 +13,10 @@ const SHARED = {
   gold: "#FCC800",
 };
 
-export type Palette = Record<keyof typeof SHARED | "accent" | `${"accent" | "danger" | "info" | "gold"}-tint`, string>;
+export type Palette = Record<
+  keyof typeof SHARED | "accent" | "selection" | `${"accent" | "danger" | "info" | "gold"}-tint`,
+  string
+>;
 export type ColorToken = keyof Palette;
 
 function paletteFor(accent: string): Palette {
@@ -21,6 +24,7 @@ function paletteFor(accent: string): Palette {
   return {
     ...SHARED,
     accent,
+    selection: tinycolor.mix("#000000", accent, 42).toHexString(),
     "accent-tint": tint(accent),
     "danger-tint": tint(danger),
     "info-tint": tint(info),

@@ -5,8 +5,9 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import ActionButton from "@/components/ActionButton";
 import BackButton from "@/components/BackButton";
+import Notice from "@/components/Notice";
 import Page from "@/components/Page";
-import { useEntries } from "@/hooks/useOnScreen";
+import { useEntries, useWaitingDraft } from "@/hooks/useOnScreen";
 import { useOpenEditor } from "@/hooks/useOpenEditor";
 import { ask, reportSaveFailure } from "@/hooks/useQuestion";
 import { changeStored } from "@/hooks/useStored";
@@ -32,6 +33,7 @@ async function confirmDelete({ id, title }: Entry): Promise<void> {
 export default function DetailScreen({ route, navigation }: NativeStackScreenProps<StackParams, "Detail">) {
   const { id, keyword = "" } = route.params;
   const entries = useEntries();
+  const draft = useWaitingDraft();
   const focused = useIsFocused();
   const openEditor = useOpenEditor();
   const { bottom } = useSafeAreaInsets();
@@ -47,6 +49,11 @@ export default function DetailScreen({ route, navigation }: NativeStackScreenPro
   if (!entry) return null;
   return (
     <Page title={capitalized(entry.type)} left={<BackButton />}>
+      {draft?.entryId === id && (
+        <View className="px-4 pt-2">
+          <Notice tone="info" title="An unfinished edit is waiting" detail="Tap Edit to finish or discard it." />
+        </View>
+      )}
       <EntryFields entry={entry} game={shownName(gamesOf(entries), entry.game)} keyword={keyword} />
       <View className="flex-row gap-2 border-t-2 border-white/10 px-4 py-3" style={{ marginBottom: bottom }}>
         <ActionButton label="Delete" tone="danger" onPress={() => confirmDelete(entry)} />

@@ -6,6 +6,7 @@ import Card from "@/components/Card";
 import Marked from "@/components/Marked";
 import Section from "@/components/Section";
 import StatusTag from "@/components/StatusTag";
+import { useIs24Hour } from "@/hooks/useClock";
 import type { Entry } from "@/journal/entry";
 import { hasMatch, highlight, markerFor } from "@/search/highlight";
 import { parseKeyword } from "@/search/keyword";
@@ -14,8 +15,6 @@ import { clockTime, playTime, shortDate } from "@/utils/text";
 /** How far above the lower edge the first match ends up, as a share of the view's height. */
 const CLEARANCE = 0.3;
 const NOTES_TEXT = "text-base text-white";
-
-const stamp = (instant: string): string => `${shortDate(instant)}, ${clockTime(instant)}`;
 
 type Measure = "view" | "tagsEnd" | "notesTop" | "notesLead";
 
@@ -40,6 +39,8 @@ export default function EntryFields({ entry, game, keyword }: { entry: Entry; ga
     if (offset > 0) scroll.current?.scrollTo({ y: offset, animated: false });
   }, [offset]);
 
+  const is24Hour = useIs24Hour();
+  const stamp = (instant: string): string => `${shortDate(instant)}, ${clockTime(instant, is24Hour)}`;
   const facts = [
     ["When", `${format(entry.occurredAt, "EEE")} ${stamp(entry.occurredAt)}`],
     ["Duration", playTime(entry.durationMin)],

@@ -1,9 +1,8 @@
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import { isValid } from "date-fns/isValid";
-import { useEffect, useEffectEvent, useRef, useState } from "react";
-import { Text, View, type ScrollView } from "react-native";
+import { useEffect, useEffectEvent, useRef } from "react";
+import { Text, View, type TextInput } from "react-native";
 import ActionButton from "@/components/ActionButton";
-import Chip from "@/components/Chip";
 import MomentPicker from "@/components/MomentPicker";
 import Notice from "@/components/Notice";
 import Page from "@/components/Page";
@@ -11,39 +10,37 @@ import PageScroll from "@/components/PageScroll";
 import Segments from "@/components/Segments";
 import TextBox from "@/components/TextBox";
 import Touch from "@/components/Touch";
+import { parseDuration } from "@/journal/duration";
 import { countCharacters, ENTRY_TYPES, LIMITS } from "@/journal/entry";
-import { typedDuration, withTagEntered, withType, type FormField } from "@/journal/form";
+import { FORM_FIELDS, withType, type FormField } from "@/journal/form";
+import { formatCount } from "@/journal/formatCount";
 import type { StackParams } from "@/types/navigation";
 import { capitalized, playTime, SAVE_FAILED } from "@/utils/text";
+import DurationInputs from "./DurationInputs";
 import Field from "./Field";
 import GameSuggestions from "./GameSuggestions";
+import RestoredNotice from "./RestoredNotice";
+import StartedYesterday from "./StartedYesterday";
 import StatusPicker from "./StatusPicker";
+import TagsInput from "./TagsInput";
 import { useEditor } from "./useEditor";
-
-const TOP_TO_BOTTOM: FormField[] = ["title", "game", "durationMin", "occurredAt", "tags", "notes"];
-const DURATION_BOXES = [
-  { box: "hours", label: "Hours", unit: "h" },
-  { box: "minutes", label: "Minutes", unit: "min" },
-] as const;
+import { useFieldScroll } from "./useFieldScroll";
 
 export default function EditorScreen({ route, navigation }: NativeStackScreenProps<StackParams, "Editor">) {
   const { id } = route.params;
-  const { form, errors, refusals, restored, writeFailed, change, save } = useEditor(id);
+  const { form, errors, refusals, restored, writeFailed, change, startFresh, save } = useEditor(id);
 
-  const scroll = useRef<ScrollView>(null);
-  const [places] = useState(() => new Map<FormField, number>());
+  const gameInput = useRef<TextInput>(null);
+  const hoursInput = useRef<TextInput>(null);
+  const { scrollRef, fieldRef, scrollToField, scrollToError } = useFieldScroll();
   const showFirstError = useEffectEvent(() => {
-    const first = TOP_TO_BOTTOM.find((name) => errors[name]);
-    if (first) scroll.current?.scrollTo({ y: Math.max(0, (places.get(first) ?? 0) - 16) });
+    const first = FORM_FIELDS.find((name) => errors[name]);
+    if (first) scrollToError(first);
   });
   useEffect(() => {
     if (refusals > 0) showFirstError();
   }, [refusals]);
-  const checked = (name: FormField) => ({
-    error: errors[name],
-    refusals,
-    onPlaced: (y: number) => void places.set(name, y),
-  });
+  const checked = (name: FormField) => ({ error: errors[name], refusals, ref: fieldRef(name) });
 
   // Save sits in the header, where no keyboard reaches.
   return (
@@ -68,8 +65,8 @@ export default function EditorScreen({ route, navigation }: NativeStackScreenPro
           />
         </View>
       )}
-      <PageScroll ref={scroll}>
-        {restored && <Notice tone="info" title="Draft restored" />}
+      <PageScroll ref={scrollRef}>
+        {restored && <RestoredNotice occurredAt={form.occurredAt} onStartFresh={startFresh} />}
         <Segments
           label="Type"
           options={ENTRY_TYPES}
@@ -83,6 +80,7 @@ export default function EditorScreen({ route, navigation }: NativeStackScreenPro
             label="Title"
             placeholder="What happened?"
             autoFocus={id === null && !restored}
+            next={gameInput}
             invalid={!!errors.title}
             value={form.title}
             onChangeText={(title) => change({ title })}
@@ -90,11 +88,13 @@ export default function EditorScreen({ route, navigation }: NativeStackScreenPro
         </Field>
         <Field label="Game" {...checked("game")}>
           <TextBox
+            ref={gameInput}
             testID="field-game"
             label="Game"
             placeholder="Game or campaign"
             autoCapitalize="words"
             autoCorrect={false}
+            next={hoursInput}
             invalid={!!errors.game}
             value={form.game}
             onChangeText={(game) => change({ game })}
@@ -103,27 +103,11 @@ export default function EditorScreen({ route, navigation }: NativeStackScreenPro
         </Field>
         <Field
           label="Duration"
-          hint={errors.durationMin ? undefined : `Total ${playTime(typedDuration(form))}`}
+          hint={errors.durationMin ? undefined : `Total ${playTime(parseDuration(form))}`}
           {...checked("durationMin")}
         >
-          <View className="flex-row gap-4">
-            {DURATION_BOXES.map(({ box, label, unit }) => (
-              <View key={box} className="flex-1 flex-row items-center gap-2">
-                <TextBox
-                  testID={`field-${box}`}
-                  label={label}
-                  placeholder="0"
-                  inputMode="numeric"
-                  selectTextOnFocus
-                  className="flex-1"
-                  invalid={!!errors.durationMin}
-                  value={form[box]}
-                  onChangeText={(typed) => change({ [box]: typed })}
-                />
-                <Text className="text-base font-bold text-dim">{unit}</Text>
-              </View>
-            ))}
-          </View>
+          <DurationInputs form={form} invalid={!!errors.durationMin} onChange={change} hoursRef={hoursInput} />
+          <StartedYesterday form={form} onPick={(occurredAt) => change({ occurredAt, timeChosen: true })} />
         </Field>
         <Field label="Status">
           <StatusPicker value={form.status} onChange={(status) => change({ status, statusChosen: true })} />
@@ -134,46 +118,30 @@ export default function EditorScreen({ route, navigation }: NativeStackScreenPro
             label="Date and time"
             mode="datetime"
             value={new Date(form.occurredAt)}
-            onChange={(moment) => change({ occurredAt: isValid(moment) ? moment.toISOString() : "" })}
+            onChange={(moment) => change({ occurredAt: isValid(moment) ? moment.toISOString() : "", timeChosen: true })}
           />
         </Field>
         <Field label="Tags" hint={`${form.tags.length} of ${LIMITS.tags}`} {...checked("tags")}>
-          <TextBox
-            testID="field-tags"
-            label="Tags"
-            placeholder="Type a tag, then Enter"
-            autoCapitalize="none"
-            autoCorrect={false}
-            submitBehavior="submit"
-            blurOnSubmit={false}
+          <TagsInput
+            form={form}
             invalid={!!errors.tags}
-            value={form.tagText}
-            onChangeText={(tagText) => change({ tagText })}
-            onSubmitEditing={() => change(withTagEntered)}
+            onChange={change}
+            onStartTyping={() => scrollToField("tags")}
           />
-          {form.tags.length > 0 && (
-            <View className="flex-row flex-wrap gap-1.5">
-              {form.tags.map((tag) => (
-                <Chip
-                  key={tag}
-                  text={tag}
-                  remove={{
-                    label: `Remove tag ${tag}`,
-                    onPress: () => change({ tags: form.tags.filter((other) => other !== tag) }),
-                  }}
-                />
-              ))}
-            </View>
-          )}
         </Field>
-        <Field label="Notes" hint={`${countCharacters(form.notes)} of ${LIMITS.notes}`} {...checked("notes")}>
+        <Field
+          label="Notes"
+          hint={`${formatCount(countCharacters(form.notes))} of ${formatCount(LIMITS.notes)}`}
+          {...checked("notes")}
+        >
           <TextBox
             testID="field-notes"
             label="Notes"
             placeholder="Anything that you'll want to find again"
             multiline
             textAlignVertical="top"
-            className="h-40"
+            scrollEnabled={false}
+            className="min-h-32 web:[field-sizing:content]"
             invalid={!!errors.notes}
             value={form.notes}
             onChangeText={(notes) => change({ notes })}

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactNode, Ref } from "react";
 import { Text, View } from "react-native";
 import FieldError from "./FieldError";
 
@@ -8,13 +8,13 @@ interface Props {
   error?: string;
   /** Each new value shakes the error. */
   refusals?: number;
-  onPlaced?: (y: number) => void;
+  ref?: Ref<View>;
   children: ReactNode;
 }
 
-export default function Field({ label, hint, error, refusals = 0, onPlaced, children }: Props) {
+export default function Field({ label, hint, error, refusals = 0, ref, children }: Props) {
   return (
-    <View className="gap-1.5" onLayout={({ nativeEvent }) => onPlaced?.(nativeEvent.layout.y)}>
+    <View ref={ref} collapsable={false} className="gap-1.5">
       <View className="flex-row justify-between gap-2">
         <Text className="text-sm font-bold text-white">{label}</Text>
         {hint !== undefined && <Text className="shrink text-sm font-semibold text-dim">{hint}</Text>}

@@ -3,75 +3,102 @@ import { useEffect, useState } from "react";
 import { AppState } from "react-native";
 import { markJustSaved } from "@/hooks/useJustSaved";
 import { ask } from "@/hooks/useQuestion";
-import { readForm, type EntryForm, type FormErrors } from "@/journal/form";
+import { useSettings } from "@/hooks/useSettings";
+import { isBlank, readForm, sameForm, type EntryForm, type FormErrors } from "@/journal/form";
 import { haptics } from "@/services/haptics";
-import { startEditing } from "./editingSession";
+import { warnBeforeUnload } from "@/services/unloadWarning";
+import { beginEdit } from "./editTransaction";
+
+export type ChangeForm = (edit: Partial<EntryForm> | ((form: EntryForm) => EntryForm)) => void;
 
 interface Editor {
   form: EntryForm;
   errors: FormErrors;
   /** How many times Save has been refused for an error. */
   refusals: number;
+  /** Whether the form carries on from a draft. */
   restored: boolean;
   writeFailed: boolean;
-  change: (edit: Partial<EntryForm> | ((form: EntryForm) => EntryForm)) => void;
+  change: ChangeForm;
+  startFresh: () => Promise<void>;
   save: () => Promise<void>;
 }
 
 export function useEditor(entryId: string | null): Editor {
   const navigation = useNavigation();
+  const { autoSave } = useSettings();
   const [writeFailed, setWriteFailed] = useState(false);
-  const [session] = useState(() => startEditing(entryId, (succeeded) => setWriteFailed(!succeeded)));
-  const [form, setForm] = useState(session.opening);
+  const [edit] = useState(() => beginEdit(entryId, (succeeded) => setWriteFailed(!succeeded)));
+  const [form, setForm] = useState(edit.restored ?? edit.clean);
+  const [restored, setRestored] = useState(edit.restored !== null);
   const [refusals, setRefusals] = useState(0);
 
-  useEffect(() => {
-    if (form !== session.opening) session.changed(form);
-  }, [session, form]);
+  // A draft that is emptied by hand is gone, and with it the day on which it was begun.
+  if (restored && entryId === null && isBlank(form)) {
+    setRestored(false);
+    if (!form.timeChosen) setForm({ ...form, occurredAt: edit.clean.occurredAt });
+  }
+
+  useEffect(() => edit.changed(form), [edit, form]);
 
   useEffect(() => {
-    const onLeave = AppState.addEventListener("change", (state) => state !== "active" && session.flush());
+    const onLeave = AppState.addEventListener("change", (state) => state !== "active" && edit.flush());
     return () => {
       onLeave.remove();
-      session.flush();
+      edit.flush();
     };
-  }, [session]);
+  }, [edit]);
 
-  usePreventRemove(session.isDirty(form), async ({ data }) => {
-    if (session.isOver()) return navigation.dispatch(data.action);
+  const dirty = !sameForm(form, edit.clean);
+  const atRisk = dirty && (!autoSave || writeFailed);
+  useEffect(() => (atRisk ? warnBeforeUnload() : undefined), [atRisk]);
+
+  // Without auto-save, only Discard removes a draft that was emptied.
+  const leftover = !autoSave && edit.restored !== null && form !== edit.clean;
+  usePreventRemove(dirty || leftover, async ({ data }) => {
+    if (edit.isOver()) return navigation.dispatch(data.action);
     const confirmed = await ask({
       title: "Discard changes?",
-      message: session.original ? "The entry goes back to how it was." : "This entry hasn't been saved.",
+      message: entryId ? "The entry goes back to how it was when you opened it." : "This entry hasn't been saved.",
       choices: [{ id: "discard", label: "Discard", destructive: true }],
       dismiss: "Keep editing",
     });
-    if (confirmed && (await session.discard())) navigation.dispatch(data.action);
+    if (confirmed && (await edit.discard())) navigation.dispatch(data.action);
   });
 
+  const allErrors = readForm(form).errors;
+
   async function save(): Promise<void> {
-    if (session.isOver()) return;
-    const { entry } = readForm(form, session.original, Date.now());
-    if (!entry) setRefusals(refusals + 1);
-    const saved = entry !== undefined && (await session.save(entry));
+    if (edit.isOver()) return;
+    const valid = Object.keys(allErrors).length === 0;
+    if (!valid) setRefusals(refusals + 1);
+    const saved = valid && (await edit.save(form));
     haptics.outcome(saved ? "Success" : "Error");
     if (!saved) return;
-    markJustSaved(entry.id);
+    markJustSaved(edit.entryId);
     if (navigation.isFocused()) navigation.goBack();
   }
 
-  // A limit shows as soon as it is passed, but a field is not called empty before Save is tried.
-  const { title, game, ...errors } = readForm(form, session.original, 0).errors;
+  async function startFresh(): Promise<void> {
+    setForm(edit.clean);
+    setRestored(false);
+    setRefusals(0);
+    await edit.rollBack();
+  }
+
   return {
     form,
+    // A limit shows as soon as it is passed, but a field is not called empty before Save is tried.
     errors: {
-      ...errors,
-      title: refusals > 0 || form.title.trim() ? title : undefined,
-      game: refusals > 0 || form.game.trim() ? game : undefined,
+      ...allErrors,
+      title: refusals > 0 || form.title.trim() ? allErrors.title : undefined,
+      game: refusals > 0 || form.game.trim() ? allErrors.game : undefined,
     },
     refusals,
-    restored: session.restored,
+    restored,
     writeFailed,
-    change: (edit) => setForm((before) => (typeof edit === "function" ? edit(before) : { ...before, ...edit })),
+    change: (patch) => setForm((before) => (typeof patch === "function" ? patch(before) : { ...before, ...patch })),
+    startFresh,
     save,
   };
 }

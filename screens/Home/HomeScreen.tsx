@@ -10,6 +10,7 @@ import Figure from "@/components/Figure";
 import FirstEntryPrompt from "@/components/FirstEntryPrompt";
 import Glyph from "@/components/Glyph";
 import IconButton from "@/components/IconButton";
+import NewEntryButton from "@/components/NewEntryButton";
 import Page from "@/components/Page";
 import PageScroll from "@/components/PageScroll";
 import Section from "@/components/Section";
@@ -18,7 +19,7 @@ import { useEntries, useToday } from "@/hooks/useOnScreen";
 import { gamesOf, shownName } from "@/journal/games";
 import { dashboardOf } from "@/journal/stats";
 import { playTime } from "@/utils/text";
-import NewEntryButton from "./NewEntryButton";
+import DraftReminder from "./DraftReminder";
 
 const PREVIEW = 5;
 
@@ -46,7 +47,7 @@ export default function HomeScreen() {
           <Figure
             testID="today-play-time"
             value={playTime(todayMin)}
-            label="Played today"
+            label="Today's play time"
             icon={<Glyph icon={Clock} color="accent" />}
           />
           <Figure
@@ -57,6 +58,7 @@ export default function HomeScreen() {
           />
           <Figure testID="streak" value={streak} label="Day streak" icon={<Glyph icon={Flame} color="gold" />} />
         </View>
+        <DraftReminder />
         {entries.length === 0 ? (
           <FirstEntryPrompt />
         ) : (

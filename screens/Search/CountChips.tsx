@@ -1,6 +1,7 @@
 import { Text } from "react-native";
 import ChipRow from "@/components/ChipRow";
 import Touch from "@/components/Touch";
+import { formatCount } from "@/journal/formatCount";
 import { toggled } from "@/search/filter";
 import { capitalized } from "@/utils/text";
 import { optionLook } from "./optionLook";
@@ -38,7 +39,9 @@ export default function CountChips<Option extends string>({
             className={`grow items-center justify-center rounded-full border px-1 ${box}`}
           >
             <Text className={`text-sm font-bold ${text}`}>{capitalized(option)}</Text>
-            <Text className={`font-display text-xs ${quietText}`}>{count ?? "–"}</Text>
+            <Text className={`font-display text-xs ${quietText}`}>
+              {count === undefined ? "–" : formatCount(count)}
+            </Text>
           </Touch>
         );
       })}

@@ -2,6 +2,7 @@ import Check from "lucide-react-native/icons/check";
 import { Text } from "react-native";
 import Glyph from "@/components/Glyph";
 import Touch, { type TouchProps } from "@/components/Touch";
+import { formatCount } from "@/journal/formatCount";
 import { optionLook } from "./optionLook";
 
 interface Props extends Pick<TouchProps, "role" | "onPress"> {
@@ -22,7 +23,7 @@ export default function OptionRow({ name, count, checked, role, onPress }: Props
     >
       <Text className={`flex-1 text-left text-base font-bold ${text}`}>{name}</Text>
       {checked && <Glyph icon={Check} color="page" size={20} />}
-      {count !== undefined && <Text className={`font-display text-base ${text}`}>{count}</Text>}
+      {count !== undefined && <Text className={`font-display text-base ${text}`}>{formatCount(count)}</Text>}
     </Touch>
   );
 }

@@ -5,8 +5,9 @@ import { entryCount, playTime } from "@/utils/text";
 
 export default function Summary({ results }: { results: Results | null }) {
   const count = results ? entryCount(results.count) : "";
-  const played = results ? `${playTime(results.sessionMin)} played` : "";
-  useAnnouncement(count && `${count}, ${played}`);
+  const planned = results?.plannedMin ? ` · ${playTime(results.plannedMin)} planned` : "";
+  const total = results ? `${playTime(results.playedMin)} played${planned}` : "";
+  useAnnouncement(count && `${count}, ${total}`);
 
   return (
     <Text role="status" aria-live="polite" className="px-1 pb-1.5 text-sm font-bold text-dim">
@@ -16,7 +17,7 @@ export default function Summary({ results }: { results: Results | null }) {
             {count}
           </Text>
           {" · "}
-          <Text testID="search-total">{played}</Text>
+          <Text testID="search-total">{total}</Text>
         </>
       ) : (
         "Preparing search…"

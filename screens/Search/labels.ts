@@ -1,4 +1,5 @@
 import { parseISO } from "date-fns/parseISO";
+import { hashtag } from "@/journal/tags";
 import { activeGroups, type Filter, type Group, type Period, type When } from "@/search/filter";
 import type { WayOut } from "@/search/waysOut";
 import { capitalized, shortDate } from "@/utils/text";
@@ -19,7 +20,7 @@ export function whenLabel(when: When): string {
 export function groupLabel(filter: Filter, group: Group): string {
   if (group === "game") return filter.game ?? "";
   if (group === "when") return filter.when ? whenLabel(filter.when) : "";
-  return filter[group].map((choice) => (group === "tags" ? `#${choice}` : capitalized(choice))).join(", ");
+  return filter[group].map((choice) => (group === "tags" ? hashtag(choice) : capitalized(choice))).join(", ");
 }
 
 export function filterLabel(filter: Filter): string {

@@ -1,5 +1,5 @@
-import { useState } from "react";
-import { ScrollView, Text } from "react-native";
+import { useRef, useState } from "react";
+import { ScrollView, Text, type TextInput } from "react-native";
 import ActionButton from "@/components/ActionButton";
 import Notice from "@/components/Notice";
 import Sheet from "@/components/Sheet";
@@ -12,6 +12,8 @@ import { backupFiles } from "@/services/backupFiles";
 import { haptics } from "@/services/haptics";
 
 const WORD = "CLEAR";
+/** Android raises the keyboard only for a window that has the focus, which a sheet's gets just after it shows. */
+const FOCUS_DELAY_MS = 100;
 
 async function clearEverything(): Promise<void> {
   forgetSearch();
@@ -24,6 +26,7 @@ async function clearEverything(): Promise<void> {
 export default function ClearHistory() {
   const [stage, setStage] = useState<"closed" | "asking" | "done" | "failed">("closed");
   const [typed, setTyped] = useState("");
+  const input = useRef<TextInput>(null);
   const confirmed = typed.trim() === WORD;
 
   function open(): void {
@@ -49,6 +52,7 @@ export default function ClearHistory() {
       {stage === "asking" && (
         <Sheet
           title="Clear history?"
+          onShow={() => setTimeout(() => input.current?.focus(), FOCUS_DELAY_MS)}
           onClose={() => setStage("closed")}
           action={<ActionButton label="Cancel" tone="quiet" onPress={() => setStage("closed")} />}
         >
@@ -62,8 +66,8 @@ export default function ClearHistory() {
               confirm.
             </Text>
             <TextBox
+              ref={input}
               label={`Type ${WORD} to confirm`}
-              autoFocus
               autoCapitalize="characters"
               autoCorrect={false}
               value={typed}

@@ -1,3 +1,4 @@
+import { format } from "date-fns/format";
 import { isValid } from "date-fns/isValid";
 import { useState } from "react";
 import { Linking, Text, View } from "react-native";
@@ -7,7 +8,6 @@ import Notice from "@/components/Notice";
 import { changeSettings, useSettings } from "@/hooks/useSettings";
 import { hourAndMinute } from "@/journal/reminders";
 import { scheduler } from "@/services/scheduler";
-import { clockTime } from "@/utils/text";
 import SwitchRow from "./SwitchRow";
 
 export default function Reminders() {
@@ -61,7 +61,7 @@ export default function Reminders() {
             label="Reminder time"
             mode="time"
             value={new Date(2001, 0, 15, hour, minute)}
-            onChange={(time) => isValid(time) && changeSettings({ reminderTime: clockTime(time) })}
+            onChange={(time) => isValid(time) && changeSettings({ reminderTime: format(time, "HH:mm") })}
           />
         </View>
       </View>

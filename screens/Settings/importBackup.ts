@@ -3,6 +3,7 @@ import { ask } from "@/hooks/useQuestion";
 import { changeStored, useStored } from "@/hooks/useStored";
 import { BackupError, checkBackupSize, readBackup, type Backup } from "@/journal/backup";
 import { afterMerge, afterReplace } from "@/journal/edits";
+import { formatCount } from "@/journal/formatCount";
 import { mergeEntries } from "@/journal/order";
 import { backupFiles } from "@/services/backupFiles";
 import { scheduler } from "@/services/scheduler";
@@ -48,8 +49,8 @@ async function applyBackup(backup: Backup, report: Report): Promise<Outcome | nu
     title: "Import this backup?",
     message:
       `The file has ${entryCount(backup.entries.length)}.\n\n` +
-      `Merge adds ${merge.added} and updates ${merge.updatedIds.size}, and keeps your settings.\n\n` +
-      `Replace removes ${removed} of yours that the file lacks, and takes the file's entries and settings.`,
+      `Merge adds ${formatCount(merge.added)} and updates ${formatCount(merge.updatedIds.size)}, and keeps your settings.\n\n` +
+      `Replace removes ${formatCount(removed)} of yours that the file lacks, and takes the file's entries and settings.`,
     choices: [
       { id: "merge", label: "Merge", testID: "import-merge" },
       { id: "replace", label: "Replace", destructive: true, testID: "import-replace" },
@@ -64,7 +65,7 @@ async function applyBackup(backup: Backup, report: Report): Promise<Outcome | nu
     return {
       tone: "done",
       title: "Backup merged",
-      detail: `Added ${entryCount(merge.added)} and updated ${merge.updatedIds.size}.`,
+      detail: `Added ${entryCount(merge.added)} and updated ${formatCount(merge.updatedIds.size)}.`,
     };
   }
   const wantsReminders = backup.settings.notifications === true;

@@ -1,6 +1,6 @@
 import { z } from "zod";
+import { draftSchema } from "@/journal/draft";
 import { entryShape, type Entry } from "@/journal/entry";
-import { draftSchema } from "@/journal/form";
 import { mergeEntries } from "@/journal/order";
 import { DEFAULT_SETTINGS, settingsSchema } from "@/journal/settings";
 import { recentSchema } from "@/search/recents";

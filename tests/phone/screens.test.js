@@ -37,7 +37,7 @@ test("every screen and sheet renders with its native styles", async () => {
   await tap("entry-row");
   expect(screen.getByText("A dagger")).toBeVisible();
   await tap("Edit");
-  expect(screen.getByTestId("field-notes")).toHaveStyle({ height: 160, fontSize: 17 });
+  expect(screen.getByTestId("field-notes")).toHaveStyle({ minHeight: 128, fontSize: 17, fontWeight: "400" });
   await type("field-title", "");
   await tap("save-entry");
   expect(screen.getByText("Title is required")).toHaveStyle({ color: PALETTES.emerald.danger });

@@ -26,6 +26,19 @@ test("case, apostrophes and composition make no new game, and the first one crea
   expect(latestGames(list).map(({ name }) => name)).toEqual(["Dragon’s Cafe\u0301", "Dragon's Cafe"]);
 });
 
+test.each([
+  ["Elden Ring", "Elden  Ring"],
+  ["Tetris Effect", "Tetris® Effect"],
+  ["Portal 2", "Portal™\u00a02"],
+])("%p and %p are one game", (...games) => {
+  expect(libraryOf(journal(...games.map((game) => ({ game }))), NOW, "time")).toMatchObject([{ sessionCount: 2 }]);
+});
+
+test("a Planned session is in none of its game's figures", () => {
+  const list = journal({ at: "2026-07-01", status: "planned", durationMin: 360 });
+  expect(libraryOf(list, NOW, "time")).toMatchObject([{ totalMin: 0, sessionCount: 0, lastPlayedAt: null }]);
+});
+
 test("last played is the latest session that is not in the future", () => {
   const list = journal(
     { at: "2026-07-01" },
@@ -49,7 +62,7 @@ test("a game's total is the summary of a search for that game", () =>
     fc.property(entries(), (list) => {
       const catalog = catalogOf(list);
       for (const { name, totalMin } of libraryOf(list, NOW, "time")) {
-        expect(runSearch(catalog, { ...NO_FILTER, game: name }, "newest", NOW).sessionMin).toBe(totalMin);
+        expect(runSearch(catalog, { ...NO_FILTER, game: name }, "newest", NOW).playedMin).toBe(totalMin);
       }
     }),
   ));
@@ -64,7 +77,7 @@ test("stats equal counting and sorting by hand", () =>
       });
       expect(overall).toEqual(tally(list));
       for (const type in byType) expect(byType[type]).toEqual(tally(list.filter((one) => one.type === type)));
-      const sessions = list.filter((one) => one.type === "session" && one.durationMin > 0);
+      const sessions = list.filter((one) => one.type === "session" && one.status !== "planned" && one.durationMin > 0);
       expect(longestSessions).toEqual(sessions.sort((a, b) => b.durationMin - a.durationMin).slice(0, 5));
       const played = libraryOf(list, NOW, "time").filter(({ totalMin }) => totalMin > 0);
       expect(topGames.map(({ name }) => name)).toEqual(played.slice(0, 5).map(({ name }) => name));

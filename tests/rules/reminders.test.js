@@ -23,6 +23,7 @@ test("a session at 19:00 silences tonight and no other night, across clock chang
 test.each([
   ["no entry", [], "19:00"],
   ["only a quest", [{ at: "2026-03-27T10:00", type: "quest" }], "19:00"],
+  ["only a Planned session", [{ at: "2026-03-27T10:00", status: "planned" }], "19:00"],
   ["yesterday's session", [{ at: "2026-03-26T23:59" }], "19:00"],
   ["a session once the reminder's time has passed", [{ at: "2026-03-27T10:00" }], "20:01"],
 ])("with %s, one daily reminder does", (_, list, time) => {

@@ -48,8 +48,12 @@ function reference(list, { keyword, types, statuses, game, tags, when }, sort) {
     longest: (a, b) => b.durationMin - a.durationMin,
   }[sort];
   const all = [...together, ...apart];
-  const sessionMin = all.reduce((sum, entry) => sum + (entry.type === "session" ? entry.durationMin : 0), 0);
-  return { together: together.sort(compare), apart: apart.sort(compare), count: all.length, sessionMin };
+  const [playedMin, plannedMin] = [false, true].map((planned) =>
+    all
+      .filter(({ type, status }) => type === "session" && (status === "planned") === planned)
+      .reduce((sum, { durationMin }) => sum + durationMin, 0),
+  );
+  return { together: together.sort(compare), apart: apart.sort(compare), count: all.length, playedMin, plannedMin };
 }
 
 const often = (usual, other) => fc.oneof({ arbitrary: fc.constant(usual), weight: 2 }, other);

@@ -1,9 +1,9 @@
 import { Buffer } from "node:buffer";
 import * as fc from "fast-check";
 import { changeStored, eraseHistory, loadStored, useStored } from "@/hooks/useStored";
-import { afterDelete, afterMerge, afterReplace, afterSave } from "@/journal/edits";
+import { afterDelete, afterMerge, afterReplace } from "@/journal/edits";
 import { blankForm } from "@/journal/form";
-import { newestFirst } from "@/journal/order";
+import { newestFirst, withEntry } from "@/journal/order";
 import { DEFAULT_SETTINGS } from "@/journal/settings";
 import { makeJournal } from "../support/makeJournal.mjs";
 import { store } from "../support/memoryStore";
@@ -17,6 +17,7 @@ const draftWith = (notes) => ({
   fields: { ...blankForm("draft", 0), notes },
 });
 const put = (changes) => changeStored(() => changes);
+const afterSave = ({ entries }, entry) => ({ entries: withEntry(entries, entry), draft: null });
 const succeeds = (promise) =>
   promise.then(
     () => true,

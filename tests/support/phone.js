@@ -1,7 +1,9 @@
 import { act, cleanup, fireEvent, render, screen } from "@testing-library/react-native";
+import { getCalendars } from "expo-localization";
 import { Alert, AppState, BackHandler, Platform } from "react-native";
 import App from "@/app/App";
 import { useCatalog } from "@/hooks/useCatalog";
+import { useLastTap } from "@/hooks/useLastTap";
 import { useQuestion } from "@/hooks/useQuestion";
 import { useSearch } from "@/hooks/useSearch";
 import { useStored } from "@/hooks/useStored";
@@ -10,6 +12,7 @@ import { DEFAULT_SETTINGS } from "@/journal/settings";
 import { createStorage } from "@/services/storage/createStorage";
 import { device } from "@/services/storage/device";
 import { store } from "./memoryStore";
+import { uncheckedProps } from "./nativeProps";
 import { centre } from "./notificationCentre";
 
 export const NOW = new Date(2026, 6, 14, 19).getTime();
@@ -24,6 +27,7 @@ beforeEach(() => {
   jest.useFakeTimers({ now: NOW });
   store.reset(Platform.OS);
   centre.reset();
+  getCalendars.mockReturnValue([{ uses24hourClock: true }]);
   jest
     .spyOn(Alert, "alert")
     .mockReset()
@@ -43,7 +47,8 @@ export async function launch({ entries, settings, fault } = {}) {
   await cleanup();
   await wait();
   store.restart();
-  for (const memory of [useStored, useCatalog, useSearch, useQuestion]) memory.setState(memory.getInitialState(), true);
+  for (const memory of [useStored, useCatalog, useSearch, useQuestion, useLastTap])
+    memory.setState(memory.getInitialState(), true);
   await createStorage(device).saveTogether({
     entries: entries && [...entries].sort(newestFirst),
     settings: settings && { ...DEFAULT_SETTINGS, ...settings },
@@ -61,6 +66,7 @@ export async function tap(target) {
     typeof target === "string" ? (screen.queryByTestId(target) ?? screen.getByText(target)) : target,
   );
   await wait();
+  expect(uncheckedProps(screen.container)).toEqual([]);
 }
 
 export const type = (testID, text) => fireEvent.changeText(screen.getByTestId(testID), text);

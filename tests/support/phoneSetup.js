@@ -8,6 +8,7 @@ jest.mock("react-native-gesture-handler/lib/module/handlers/gestures/installUIRu
   installUIRuntimeBindings() {},
 }));
 jest.mock("react-native-safe-area-context", () => require("react-native-safe-area-context/jest/mock").default);
+jest.mock("expo-localization", () => ({ getCalendars: jest.fn(() => [{}]) }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn(async () => {}) }));
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 jest.mock("expo-notifications/build/NotificationScheduler", () => require("./notificationCentre").centre);

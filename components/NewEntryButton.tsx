@@ -1,7 +1,7 @@
 import Plus from "lucide-react-native/icons/plus";
 import { useOpenEditor } from "@/hooks/useOpenEditor";
-import Glyph from "@/components/Glyph";
-import Touch from "@/components/Touch";
+import Glyph from "./Glyph";
+import Touch from "./Touch";
 
 export default function NewEntryButton() {
   const openEditor = useOpenEditor();
