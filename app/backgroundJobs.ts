@@ -3,28 +3,27 @@ import { prepareSearch } from "@/hooks/useCatalog";
 import { runClock } from "@/hooks/useClock";
 import { tell } from "@/hooks/useQuestion";
 import { followOtherTabs, useStored } from "@/hooks/useStored";
-import type { StoredKey } from "@/types/storage";
-import { entryCount } from "@/utils/text";
+import { device } from "@/services/storage/device";
+import { damageNotice } from "./damageNotice";
 
 /** Long enough for Home to have been drawn. */
 const PREPARE_AFTER_MS = 50;
 
-const NAMES: Record<StoredKey, string> = {
-  entries: "journal",
-  draft: "draft",
-  recentFilters: "recent filters",
-  settings: "settings",
-};
-
 function reportDamage(): void {
-  const { damaged, entries } = useStored.getState();
-  if (damaged.length === 0) return;
+  const { damage, entries } = useStored.getState();
+  if (damage.length > 0) tell(...damageNotice(damage, entries.length));
+}
 
-  tell(
-    "Some data couldn't be read",
-    `Part of your ${damaged.map((key) => NAMES[key]).join(" and ")} was damaged and has been set aside on this device. ` +
-      `Your journal holds ${entryCount(entries.length)}. If any are missing, import a backup with Merge.`,
-  );
+/** Not before there is an entry, since a browser may put the question to the player. */
+function persistOnceWorthIt(): () => void {
+  const askIfWorthIt = (): void => {
+    if (useStored.getState().entries.length === 0) return;
+    stop();
+    device.persist().catch(() => undefined);
+  };
+  const stop = useStored.subscribe(askIfWorthIt);
+  askIfWorthIt();
+  return stop;
 }
 
 /** Starts everything that runs beside the screens once the journal has loaded, and returns its stop. */
@@ -35,7 +34,8 @@ export function runBackgroundJobs(): () => void {
     runClock(),
     runReminders(),
     followOtherTabs(),
-    useStored.subscribe((state, before) => state.damaged !== before.damaged && reportDamage()),
+    persistOnceWorthIt(),
+    useStored.subscribe((state, before) => state.damage !== before.damage && reportDamage()),
     () => clearTimeout(timer),
   ];
   return () => stops.forEach((stop) => stop());

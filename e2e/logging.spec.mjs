@@ -130,6 +130,33 @@ test("two tabs never overwrite each other's entries", async ({ app, context }) =
   expect((await app.rowTitles()).sort()).toEqual(["From one", "From two"]);
 });
 
+test("with one entry open in two tabs, each writes and discards only its own changes", async ({ app, context }) => {
+  await app.log({ minutes: 30 });
+  const other = playerOn(await context.newPage());
+  await other.launch();
+  for (const player of [app, other]) await player.edit("Boss run");
+  await app.fill({ title: "Second thoughts" });
+  await expect.poll(async () => JSON.stringify(await app.storage())).toContain("Second thoughts");
+  await other.fill({ notes: "From the other tab" });
+  await other.save();
+  await app.id("cancel-entry").click();
+  await app.answer("Discard");
+  await app.button("Edit").click();
+  await app.fill({ minutes: 45 });
+  await app.save();
+  for (const shown of ["Boss run", "0:45", "From the other tab"]) await expect(other.text(shown)).toBeVisible();
+});
+
+test("the browser is asked to keep the data once there is an entry", async ({ app }) => {
+  await app.page.evaluate(() => {
+    window.requests = 0;
+    navigator.storage.persist = async () => ++window.requests;
+  });
+  await app.log();
+  await app.log();
+  expect(await app.page.evaluate(() => window.requests)).toBe(1);
+});
+
 test("a full disk keeps the form open, and the retry makes one entry", async ({ app }) => {
   await app.id("new-entry").click();
   await app.page.evaluate(() => {

@@ -2,6 +2,7 @@ import { AppState } from "react-native";
 import { planReminders } from "@/journal/reminders";
 import { scheduler } from "@/services/scheduler";
 import { createQueue } from "@/utils/queue";
+import { ALLOW_NOTIFICATIONS } from "@/utils/text";
 import { useClock } from "./useClock";
 import { tell } from "./useQuestion";
 import { changeSettings } from "./useSettings";
@@ -13,6 +14,7 @@ let scheduled: string | null = null;
 async function rebuild(): Promise<void> {
   if (useStored.getState().settings.notifications && !(await scheduler.hasPermission())) {
     await changeSettings({ notifications: false });
+    tell("Reminders are off", `Notifications are no longer allowed. ${ALLOW_NOTIFICATIONS}`);
   }
   const { entries, settings } = useStored.getState();
   const days = settings.notifications ? planReminders(entries, settings.reminderTime, Date.now()) : [];

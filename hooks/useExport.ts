@@ -4,21 +4,24 @@ import { backupFiles } from "@/services/backupFiles";
 import { tell } from "./useQuestion";
 import { useStored } from "./useStored";
 
-async function shareBackup(): Promise<void> {
-  const { entries, settings } = useStored.getState();
-  await backupFiles.share(backupName(Date.now()), writeBackup(entries, settings, Date.now()));
+/** Success is not announced: a share sheet also ends without an error when it is cancelled. */
+export async function shareFile(name: string, pieces: Iterable<string>): Promise<void> {
+  const uri = await backupFiles.write(name, pieces).catch(() => null);
+  if (uri === null)
+    return tell("Couldn't export — storage full?", "Your journal is unchanged. Free some space and try again.");
+  await backupFiles
+    .share(name, uri)
+    .catch(() => tell("Couldn't open the share sheet", "Your journal is unchanged. Try again."));
 }
 
-/** Success is not announced: a share sheet also ends without an error when it is cancelled. */
 export function useExport(): { exporting: boolean; exportBackup: () => Promise<void> } {
   const [exporting, setExporting] = useState(false);
   return {
     exporting,
     async exportBackup() {
+      const { entries, settings } = useStored.getState();
       setExporting(true);
-      await shareBackup().catch(() =>
-        tell("Couldn't export — storage full?", "Your journal is unchanged. Free some space and try again."),
-      );
+      await shareFile(backupName(Date.now()), writeBackup(entries, settings, Date.now()));
       setExporting(false);
     },
   };

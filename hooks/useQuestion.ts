@@ -1,6 +1,6 @@
 import { create } from "zustand";
 import { haptics } from "@/services/haptics";
-import { SAVE_FAILED } from "@/utils/text";
+import { explainSaveFailure } from "@/services/storage/errors";
 
 interface Choice<Id extends string> {
   id: Id;
@@ -46,7 +46,8 @@ export function tell(title: string, message: string): void {
   void ask({ title, message, choices: [], dismiss: "OK" });
 }
 
-export function reportSaveFailure(): void {
+export function reportSaveFailure(error: unknown): void {
+  const { title, detail } = explainSaveFailure(error, "Nothing was changed.");
   haptics.outcome("Error");
-  tell(SAVE_FAILED, "Nothing was changed. Free some space and try again.");
+  tell(title, detail);
 }

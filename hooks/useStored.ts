@@ -1,46 +1,51 @@
 import { create } from "zustand";
+import { withoutEntry } from "@/journal/order";
 import { createStorage, type Storage } from "@/services/storage/createStorage";
 import { device } from "@/services/storage/device";
-import { EMPTY, STORED_KEYS } from "@/services/storage/formats";
-import type { Stored, StoredKey } from "@/types/storage";
+import { LoadError } from "@/services/storage/errors";
+import { EMPTY } from "@/services/storage/formats";
+import { withinDeadline } from "@/services/storage/unreadable";
+import type { Damage, Stored } from "@/types/storage";
 import type { OnProgress } from "@/types/work";
+
+const READ_FAILED = new LoadError("Some of it couldn't be read from this device's storage.", true);
 
 interface StoredState extends Stored {
   phase: "loading" | "ready" | "failed";
-  /** Why loading failed. */
-  failure: string;
-  /** Keys that could not be read in full since the launch. */
-  damaged: StoredKey[];
+  failure: LoadError | null;
+  /** The damage that was found last. */
+  damage: Damage[];
 }
 
 /** A copy of what storage holds. It changes only after a write has succeeded. */
-export const useStored = create<StoredState>(() => ({ ...EMPTY, phase: "loading", failure: "", damaged: [] }));
+export const useStored = create<StoredState>(() => ({ ...EMPTY, phase: "loading", failure: null, damage: [] }));
 
 let storage: Storage;
+const reported = new WeakSet<Damage>();
 
 /** Brings memory up to date with storage, which another browser tab may have written. */
-async function refresh(): Promise<StoredKey[]> {
-  const loaded = await Promise.all(STORED_KEYS.map((key) => storage.load(key)));
-  const damaged = STORED_KEYS.filter((_, at) => loaded[at].damaged);
-  const values = Object.fromEntries(STORED_KEYS.map((key, at) => [key, loaded[at].value]));
-  const known = useStored.getState().damaged;
-  const fresh = damaged.filter((key) => !known.includes(key));
-  useStored.setState({ ...values, damaged: fresh.length > 0 ? [...known, ...fresh] : known });
-  return damaged;
+async function refresh(): Promise<void> {
+  const loaded = await storage.load();
+  const damage = loaded.damage.filter((one) => !reported.has(one));
+  damage.forEach((one) => reported.add(one));
+  useStored.setState(damage.length > 0 ? { ...loaded.stored, damage } : loaded.stored);
 }
 
-export async function loadStored(): Promise<void> {
-  try {
-    await device.exclusive(async () => {
-      storage = createStorage(device);
-      const damaged = await refresh();
-      useStored.setState({ phase: "ready" });
-      // Saving sets the unreadable texts aside. If there is no room now, the next save of that key does it.
-      for (const key of damaged) await storage.save(key, useStored.getState()[key]).catch(() => undefined);
-    });
-  } catch (error) {
-    useStored.setState({ phase: "failed", failure: error instanceof Error ? error.message : "" });
-  }
+/** Resolves once the journal is open, or has failed or stalled. A load that is only slow still opens it in the end. */
+export async function loadStored(options?: { skipUnreadable: boolean }): Promise<void> {
+  const isOpen = (): boolean => useStored.getState().phase === "ready";
+  const load = device.exclusive(async () => {
+    if (isOpen()) return;
+    storage = createStorage(device, options);
+    await storage.open();
+    await refresh();
+    useStored.setState({ phase: "ready" });
+    // If there is no room for this now, the next save of each key does it.
+    await storage.repair();
+  });
+  await withinDeadline(load).catch((error) => {
+    if (!isOpen()) useStored.setState({ phase: "failed", failure: error instanceof LoadError ? error : READ_FAILED });
+  });
 }
 
 /** Runs a write in its turn, on what storage holds by then. */
@@ -57,17 +62,28 @@ export function changeStored(plan: (stored: Stored) => Partial<Stored>, onProgre
   return inTurn(async () => {
     await refresh();
     const changes = plan(useStored.getState());
-    await storage.saveTogether(changes, onProgress);
+    await storage.save(changes, onProgress);
     useStored.setState(changes);
   });
+}
+
+/** Needs no free space, which a change to the entries and the draft together would. */
+export async function deleteEntry(id: string): Promise<void> {
+  await changeStored(({ entries }) => ({ entries: withoutEntry(entries, id) }));
+  // The draft of an entry that is gone is never shown, so nothing depends on this.
+  await changeStored(({ draft }) => (draft?.entryId === id ? { draft: null } : {})).catch(() => undefined);
+}
+
+/** The stored texts that could not be read in full, by name. */
+export function readDamagedTexts(): Promise<[name: string, text: string][]> {
+  return device.exclusive(() => storage.damagedTexts());
 }
 
 /** Deletes everything but the settings. */
 export function eraseHistory(): Promise<void> {
   return inTurn(async () => {
     try {
-      await storage.removeSetAside();
-      for (const key of ["draft", "recentFilters", "entries"] as const) await storage.remove(key);
+      await storage.clear();
     } finally {
       await refresh();
     }

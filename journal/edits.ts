@@ -1,8 +1,7 @@
-import type { Backup } from "./backup";
-import { waitingDraft, type Draft, type Journal } from "./draft";
+import { waitingDraft, type Journal } from "./draft";
 import { entrySchema, type Entry } from "./entry";
 import { changedFields, readForm, type EntryForm, type FieldValues } from "./form";
-import { mergeEntries, withEntry, withoutEntry } from "./order";
+import { withEntry } from "./order";
 import { revise, stampAfter, type UndoLog } from "./revision";
 
 /** One opening of the editor. */
@@ -18,10 +17,6 @@ export interface Edited extends Journal {
   log: UndoLog;
 }
 
-function unless(draft: Draft | null, isStale: (id: string) => boolean): Draft | null {
-  return draft && isStale(draft.fields.id) ? null : draft;
-}
-
 /** The valid values in which the form differs from the entry. */
 function validChanges(form: EntryForm, entry: Entry): Partial<FieldValues> {
   const { values } = readForm(form);
@@ -35,7 +30,7 @@ function withChanges({ entries, draft }: Journal, edit: Edit, changes: Partial<F
   const { entry, log } = stored ? revise(stored, changes, edit.log, now) : { entry: null, log: edit.log };
   return {
     entries: entry && entry !== stored ? withEntry(entries, entry) : entries,
-    draft: unless(draft, (id) => id === edit.form.id),
+    draft: draft?.fields.id === edit.form.id ? null : draft,
     log,
   };
 }
@@ -66,16 +61,7 @@ export function afterDiscard(journal: Journal, edit: Edit, now: number): Edited 
   return withChanges(journal, edit, {}, now);
 }
 
-export function afterDelete({ entries, draft }: Journal, deletedId: string): Journal {
-  return { entries: withoutEntry(entries, deletedId), draft: unless(draft, (id) => id === deletedId) };
-}
-
-export function afterMerge({ entries, draft }: Journal, backup: Backup): Journal {
-  const merged = mergeEntries(entries, backup.entries);
-  return { entries: merged.entries, draft: unless(draft, (id) => merged.updatedIds.has(id)) };
-}
-
-/** A draft of a new entry survives, since it touches nothing that the file brings. */
-export function afterReplace({ draft }: Journal, backup: Backup): Journal {
-  return { entries: backup.entries, draft: draft?.original ? null : draft };
+/** Takes the entries that an import leads to. A draft stays only if it was waiting before, and still is. */
+export function afterImport(journal: Journal, entries: Entry[]): Journal {
+  return { entries, draft: waitingDraft({ entries, draft: waitingDraft(journal) }) };
 }

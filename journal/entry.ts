@@ -32,13 +32,10 @@ function upTo(limit: number, schema: z.ZodString): z.ZodString {
   });
 }
 
+const YEARS = "Use a year from 1000 to 9999";
+
 /** Instants are kept in this one form, in which text order is time order. */
-const utcInstant = z
-  .string()
-  .regex(
-    /^[1-9]\d{3}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])T([01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/,
-    "Use a year from 1000 to 9999",
-  );
+const utcInstant = z.iso.datetime({ precision: 3, error: YEARS }).regex(/^[1-9]/, YEARS);
 
 const ISO_SPELLINGS = /^(.{10})[T ](\d\d:\d\d)(:[\d.]+)?(?:Z|([+-]\d\d):?(\d\d)?)$/;
 
@@ -58,7 +55,7 @@ const instant = z
   .transform((value) => new Date(value).toISOString())
   .pipe(utcInstant);
 
-/** The types of an entry's fields. Loading checks no more: the rules below held when the entry was written. */
+/** The types of an entry's fields. */
 export const entryShape = z.object({
   id: text,
   type: z.enum(ENTRY_TYPES, expecting("session, quest or milestone")),
@@ -77,11 +74,18 @@ export const entryShape = z.object({
   updatedAt: utcInstant,
 });
 
+/** One of a few names, in any case and with any spaces around it, as a hand-edited file may have it. */
+export function anyCase<Names extends z.ZodEnum>(names: Names): z.ZodType<z.output<Names>> {
+  return z.preprocess((value) => (typeof value === "string" ? value.trim().toLowerCase() : value), names);
+}
+
 /** Every field rule. The editor and import both parse with it. */
 export const entrySchema = z.object(
   {
     ...entryShape.shape,
     id: upTo(LIMITS.id, text.min(1, "Must not be empty")),
+    type: anyCase(entryShape.shape.type),
+    status: anyCase(entryShape.shape.status),
     title: upTo(LIMITS.title, text.trim().min(1, "Title is required")),
     game: upTo(LIMITS.game, text.trim().min(1, "Game is required")),
     occurredAt: instant,
@@ -94,6 +98,11 @@ export const entrySchema = z.object(
     updatedAt: instant,
   },
   expecting("an entry with named fields"),
+);
+
+/** An entry as the app stores it. It meets every rule of import as it stands, so whatever loads can be imported. */
+export const storedEntrySchema = entrySchema.extend(
+  entryShape.pick({ type: true, status: true, occurredAt: true, createdAt: true, updatedAt: true }).shape,
 );
 
 export type Entry = z.infer<typeof entrySchema>;

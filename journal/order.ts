@@ -41,23 +41,3 @@ export function withEntry(entries: Entry[], entry: Entry): Entry[] {
   );
   return next;
 }
-
-interface Merge {
-  entries: Entry[];
-  added: number;
-  updatedIds: Set<string>;
-}
-
-/** Joins two journals. Where ids collide the newer `updatedAt` wins, and the local entry on a tie. */
-export function mergeEntries(local: Entry[], incoming: Entry[]): Merge {
-  const byId = new Map<string, Entry>();
-  for (const entry of local) byId.set(entry.id, entry);
-  const updatedIds = new Set<string>();
-  for (const entry of incoming) {
-    const held = byId.get(entry.id);
-    if (held && held.updatedAt >= entry.updatedAt) continue;
-    if (held) updatedIds.add(entry.id);
-    byId.set(entry.id, entry);
-  }
-  return { entries: [...byId.values()].sort(newestFirst), added: byId.size - local.length, updatedIds };
-}

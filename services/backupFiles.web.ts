@@ -5,9 +5,11 @@ import type { BackupFiles } from "@/types/services";
 const LINK_LIFE_MS = 60_000;
 
 export const backupFiles: BackupFiles = {
-  async share(name, text) {
+  write: async (_name, pieces) => URL.createObjectURL(new Blob([...pieces], { type: "application/json" })),
+
+  async share(name, uri) {
     const link = document.createElement("a");
-    link.href = URL.createObjectURL(new Blob([text], { type: "application/json" }));
+    link.href = uri;
     link.download = name;
     link.click();
     setTimeout(() => URL.revokeObjectURL(link.href), LINK_LIFE_MS);

@@ -10,8 +10,10 @@ export interface Scheduler {
 }
 
 export interface BackupFiles {
-  /** Hands a file to the player: the share sheet on a phone, a download in a browser. */
-  share(name: string, text: string): Promise<void>;
+  /** Writes a file, and returns its address. */
+  write(name: string, pieces: Iterable<string>): Promise<string>;
+  /** Hands that file to the player: the share sheet on a phone, a download in a browser. */
+  share(name: string, uri: string): Promise<void>;
   /** The bytes of a file that the player picks, or null on cancel. `checkSize` may throw before the read. */
   pick(checkSize: (bytes: number) => void): Promise<Uint8Array | null>;
   removeLeftovers(): void;

@@ -3,6 +3,8 @@ import { isSameYear } from "date-fns/isSameYear";
 import { formatCount } from "@/journal/formatCount";
 
 export const SAVE_FAILED = "Couldn't save — storage full?";
+export const ALLOW_NOTIFICATIONS =
+  "Allow notifications for this app in system settings, then turn the switch on again.";
 
 export function capitalized(word: string): string {
   return word[0].toUpperCase() + word.slice(1);

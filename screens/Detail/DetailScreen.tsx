@@ -10,8 +10,7 @@ import Page from "@/components/Page";
 import { useEntries, useWaitingDraft } from "@/hooks/useOnScreen";
 import { useOpenEditor } from "@/hooks/useOpenEditor";
 import { ask, reportSaveFailure } from "@/hooks/useQuestion";
-import { changeStored } from "@/hooks/useStored";
-import { afterDelete } from "@/journal/edits";
+import { deleteEntry } from "@/hooks/useStored";
 import type { Entry } from "@/journal/entry";
 import { gamesOf, shownName } from "@/journal/games";
 import { haptics } from "@/services/haptics";
@@ -26,8 +25,7 @@ async function confirmDelete({ id, title }: Entry): Promise<void> {
     choices: [{ id: "delete", label: "Delete", destructive: true }],
     dismiss: "Cancel",
   });
-  if (confirmed)
-    await changeStored((stored) => afterDelete(stored, id)).then(() => haptics.outcome("Warning"), reportSaveFailure);
+  if (confirmed) await deleteEntry(id).then(() => haptics.outcome("Warning"), reportSaveFailure);
 }
 
 export default function DetailScreen({ route, navigation }: NativeStackScreenProps<StackParams, "Detail">) {

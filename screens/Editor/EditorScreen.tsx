@@ -14,8 +14,9 @@ import { parseDuration } from "@/journal/duration";
 import { countCharacters, ENTRY_TYPES, LIMITS } from "@/journal/entry";
 import { FORM_FIELDS, withType, type FormField } from "@/journal/form";
 import { formatCount } from "@/journal/formatCount";
+import { explainSaveFailure } from "@/services/storage/errors";
 import type { StackParams } from "@/types/navigation";
-import { capitalized, playTime, SAVE_FAILED } from "@/utils/text";
+import { capitalized, playTime } from "@/utils/text";
 import DurationInputs from "./DurationInputs";
 import Field from "./Field";
 import GameSuggestions from "./GameSuggestions";
@@ -28,7 +29,7 @@ import { useFieldScroll } from "./useFieldScroll";
 
 export default function EditorScreen({ route, navigation }: NativeStackScreenProps<StackParams, "Editor">) {
   const { id } = route.params;
-  const { form, errors, refusals, restored, writeFailed, change, startFresh, save } = useEditor(id);
+  const { form, errors, refusals, restored, writeFailure, change, startFresh, save } = useEditor(id);
 
   const gameInput = useRef<TextInput>(null);
   const hoursInput = useRef<TextInput>(null);
@@ -56,13 +57,9 @@ export default function EditorScreen({ route, navigation }: NativeStackScreenPro
       }
       right={<ActionButton testID="save-entry" label="Save" className="mr-2" onPress={save} />}
     >
-      {writeFailed && (
+      {writeFailure !== null && (
         <View className="px-4 pt-2">
-          <Notice
-            tone="problem"
-            title={SAVE_FAILED}
-            detail="What you typed is still here. Free some space and try again."
-          />
+          <Notice tone="problem" {...explainSaveFailure(writeFailure, "What you typed is still here.")} />
         </View>
       )}
       <PageScroll ref={scrollRef}>

@@ -2,12 +2,12 @@ import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { AppState } from "react-native";
 import { markJustSaved } from "@/hooks/useJustSaved";
-import { ask } from "@/hooks/useQuestion";
+import { ask, tell } from "@/hooks/useQuestion";
 import { useSettings } from "@/hooks/useSettings";
 import { isBlank, readForm, sameForm, type EntryForm, type FormErrors } from "@/journal/form";
 import { haptics } from "@/services/haptics";
 import { warnBeforeUnload } from "@/services/unloadWarning";
-import { beginEdit } from "./editTransaction";
+import { beginEdit, type EditTransaction } from "./editTransaction";
 
 export type ChangeForm = (edit: Partial<EntryForm> | ((form: EntryForm) => EntryForm)) => void;
 
@@ -18,17 +18,28 @@ interface Editor {
   refusals: number;
   /** Whether the form carries on from a draft. */
   restored: boolean;
-  writeFailed: boolean;
+  /** Why the last write failed, or null. */
+  writeFailure: unknown;
   change: ChangeForm;
   startFresh: () => Promise<void>;
   save: () => Promise<void>;
 }
 
+/** The player can always leave, and is told what could not be undone. */
+function reportKept(edit: EditTransaction): void {
+  const { changes, draft } = edit.kept();
+  const kept = [
+    changes && "The changes that were auto-saved are still in the entry.",
+    draft && "The draft is still there, as it was last saved.",
+  ].filter(Boolean);
+  if (kept.length > 0) tell("Couldn't discard everything — storage full?", kept.join(" "));
+}
+
 export function useEditor(entryId: string | null): Editor {
   const navigation = useNavigation();
   const { autoSave } = useSettings();
-  const [writeFailed, setWriteFailed] = useState(false);
-  const [edit] = useState(() => beginEdit(entryId, (succeeded) => setWriteFailed(!succeeded)));
+  const [writeFailure, setWriteFailure] = useState<unknown>(null);
+  const [edit] = useState(() => beginEdit(entryId, setWriteFailure));
   const [form, setForm] = useState(edit.restored ?? edit.clean);
   const [restored, setRestored] = useState(edit.restored !== null);
   const [refusals, setRefusals] = useState(0);
@@ -45,12 +56,12 @@ export function useEditor(entryId: string | null): Editor {
     const onLeave = AppState.addEventListener("change", (state) => state !== "active" && edit.flush());
     return () => {
       onLeave.remove();
-      edit.flush();
+      void edit.flush().then((written) => written || reportKept(edit));
     };
   }, [edit]);
 
   const dirty = !sameForm(form, edit.clean);
-  const atRisk = dirty && (!autoSave || writeFailed);
+  const atRisk = dirty && (!autoSave || writeFailure !== null);
   useEffect(() => (atRisk ? warnBeforeUnload() : undefined), [atRisk]);
 
   // Without auto-save, only Discard removes a draft that was emptied.
@@ -63,7 +74,10 @@ export function useEditor(entryId: string | null): Editor {
       choices: [{ id: "discard", label: "Discard", destructive: true }],
       dismiss: "Keep editing",
     });
-    if (confirmed && (await edit.discard())) navigation.dispatch(data.action);
+    if (!confirmed) return;
+    const undone = await edit.discard();
+    navigation.dispatch(data.action);
+    if (!undone) reportKept(edit);
   });
 
   const allErrors = readForm(form).errors;
@@ -96,7 +110,7 @@ export function useEditor(entryId: string | null): Editor {
     },
     refusals,
     restored,
-    writeFailed,
+    writeFailure,
     change: (patch) => setForm((before) => (typeof patch === "function" ? patch(before) : { ...before, ...patch })),
     startFresh,
     save,

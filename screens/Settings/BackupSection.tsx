@@ -5,18 +5,21 @@ import Bar from "@/components/Bar";
 import Card from "@/components/Card";
 import Notice from "@/components/Notice";
 import { useExport } from "@/hooks/useExport";
-import { importBackup, type Outcome, type Progress } from "./importBackup";
+import { useSettleDraft } from "@/hooks/useOpenEditor";
+import { importBackup, type Progress } from "./importBackup";
+import type { OutcomeProps } from "./useOutcome";
 
-export default function BackupSection() {
+export default function BackupSection({ outcome, report }: OutcomeProps) {
   const { exporting, exportBackup } = useExport();
+  const settleDraft = useSettleDraft();
   const [progress, setProgress] = useState<Progress | null>(null);
-  const [outcome, setOutcome] = useState<Outcome | null>(null);
   const [importing, setImporting] = useState(false);
 
   async function runImport(): Promise<void> {
-    setOutcome(null);
+    report(null);
     setImporting(true);
-    setOutcome(await importBackup(setProgress));
+    const result = await importBackup(setProgress, settleDraft);
+    report(result && { from: "import", ...result });
     setProgress(null);
     setImporting(false);
   }
@@ -35,7 +38,7 @@ export default function BackupSection() {
           share={progress.percent / 100}
         />
       )}
-      {outcome && <Notice testID="import-result" {...outcome} />}
+      {outcome?.from === "import" && <Notice testID="import-result" {...outcome} />}
       <View className="flex-row gap-2">
         <ActionButton
           testID="export-backup"

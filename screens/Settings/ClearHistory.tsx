@@ -10,6 +10,7 @@ import { forgetSearch } from "@/hooks/useRecents";
 import { eraseHistory } from "@/hooks/useStored";
 import { backupFiles } from "@/services/backupFiles";
 import { haptics } from "@/services/haptics";
+import type { OutcomeProps } from "./useOutcome";
 
 const WORD = "CLEAR";
 /** Android raises the keyboard only for a window that has the focus, which a sheet's gets just after it shows. */
@@ -17,44 +18,45 @@ const FOCUS_DELAY_MS = 100;
 
 async function clearEverything(): Promise<void> {
   forgetSearch();
-  await eraseHistory();
   backupFiles.removeLeftovers();
+  await eraseHistory();
   prepareSearch();
   haptics.outcome("Warning");
 }
 
-export default function ClearHistory() {
-  const [stage, setStage] = useState<"closed" | "asking" | "done" | "failed">("closed");
+export default function ClearHistory({ outcome, report }: OutcomeProps) {
+  const [asking, setAsking] = useState(false);
   const [typed, setTyped] = useState("");
   const input = useRef<TextInput>(null);
   const confirmed = typed.trim() === WORD;
 
   function open(): void {
     setTyped("");
-    setStage("asking");
+    setAsking(true);
   }
 
   function clear(): void {
     if (!confirmed) return;
-    clearEverything().then(
-      () => setStage("done"),
-      () => setStage("failed"),
-    );
+    void clearEverything()
+      .then(
+        () => report({ from: "clear", tone: "done", title: "History cleared", detail: "Your settings are kept." }),
+        () => report({ from: "clear", tone: "problem", title: "Couldn't clear everything", detail: "Try again." }),
+      )
+      .then(() => setAsking(false));
   }
 
   return (
     <>
-      {stage === "done" && <Notice tone="done" title="History cleared" />}
-      {stage === "failed" && <Notice tone="problem" title="Couldn't clear everything" detail="Try again." />}
+      {outcome?.from === "clear" && <Notice {...outcome} />}
       <Touch onPress={open} className="rounded-3xl bg-white/10 p-4">
         <Text className="text-center text-lg font-bold text-danger">Clear all history</Text>
       </Touch>
-      {stage === "asking" && (
+      {asking && (
         <Sheet
           title="Clear history?"
           onShow={() => setTimeout(() => input.current?.focus(), FOCUS_DELAY_MS)}
-          onClose={() => setStage("closed")}
-          action={<ActionButton label="Cancel" tone="quiet" onPress={() => setStage("closed")} />}
+          onClose={() => setAsking(false)}
+          action={<ActionButton label="Cancel" tone="quiet" onPress={() => setAsking(false)} />}
         >
           <ScrollView
             keyboardShouldPersistTaps="handled"
@@ -74,6 +76,9 @@ export default function ClearHistory() {
               onChangeText={setTyped}
               onSubmitEditing={clear}
             />
+            {!confirmed && typed.trim().toUpperCase() === WORD && (
+              <Notice tone="info" title={`Type it in capitals: ${WORD}`} />
+            )}
             <ActionButton label="Clear" tone="danger" disabled={!confirmed} onPress={clear} />
           </ScrollView>
         </Sheet>

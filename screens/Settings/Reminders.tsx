@@ -8,19 +8,27 @@ import Notice from "@/components/Notice";
 import { changeSettings, useSettings } from "@/hooks/useSettings";
 import { hourAndMinute } from "@/journal/reminders";
 import { scheduler } from "@/services/scheduler";
+import { ALLOW_NOTIFICATIONS } from "@/utils/text";
 import SwitchRow from "./SwitchRow";
+import type { OutcomeProps } from "./useOutcome";
 
-export default function Reminders() {
+const REFUSAL = scheduler.available
+  ? { title: "Notifications aren't allowed", detail: ALLOW_NOTIFICATIONS }
+  : {
+      title: "Reminders need the phone app",
+      detail: "A browser can't remind you. On your phone, allow notifications for this app in system settings.",
+    };
+
+export default function Reminders({ outcome, report }: OutcomeProps) {
   const { notifications, reminderTime } = useSettings();
   const [asking, setAsking] = useState(false);
-  const [refused, setRefused] = useState(false);
   const { hour, minute } = hourAndMinute(reminderTime);
 
   async function turn(on: boolean): Promise<void> {
     setAsking(on);
     const allowed = on && (await scheduler.requestPermission().catch(() => false));
     await changeSettings({ notifications: allowed });
-    setRefused(on && !allowed);
+    report(on && !allowed ? { from: "reminders", tone: "info", ...REFUSAL } : null);
     setAsking(false);
   }
 
@@ -32,27 +40,18 @@ export default function Reminders() {
         value={notifications || asking}
         onChange={turn}
       />
-      {refused &&
-        (scheduler.available ? (
-          <Notice
-            tone="info"
-            title="Notifications aren't allowed"
-            detail="Allow notifications for this app in system settings, then turn the switch on again."
-          >
+      {outcome?.from === "reminders" && (
+        <Notice {...outcome}>
+          {scheduler.available && (
             <ActionButton
               label="Open system settings"
               tone="quiet"
               className="mt-2"
               onPress={() => Linking.openSettings()}
             />
-          </Notice>
-        ) : (
-          <Notice
-            tone="info"
-            title="Reminders need the phone app"
-            detail="A browser can't remind you. On your phone, allow notifications for this app in system settings."
-          />
-        ))}
+          )}
+        </Notice>
+      )}
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <Text className="text-base font-bold text-white">Reminder time</Text>
         <View>

@@ -8,12 +8,15 @@ import Section from "@/components/Section";
 import { changeSettings, useSettings } from "@/hooks/useSettings";
 import BackupSection from "./BackupSection";
 import ClearHistory from "./ClearHistory";
+import DamagedText from "./DamagedText";
 import Reminders from "./Reminders";
 import SwitchRow from "./SwitchRow";
 import ThemeChoice from "./ThemeChoice";
+import { useOutcome } from "./useOutcome";
 
 export default function SettingsScreen() {
   const { autoSave } = useSettings();
+  const latest = useOutcome();
   return (
     <Page title="Settings" left={<BackButton />}>
       <PageScroll>
@@ -28,12 +31,14 @@ export default function SettingsScreen() {
               value={autoSave}
               onChange={(on) => changeSettings({ autoSave: on })}
             />
-            <Reminders />
+            <Reminders {...latest} />
           </Card>
         </Section>
         <Section title="Your data">
-          <BackupSection />
-          <ClearHistory />
+          <BackupSection {...latest} />
+          {/* A Clear deletes the damaged text too, so this looks again after one. */}
+          <DamagedText key={String(latest.outcome?.from === "clear")} />
+          <ClearHistory {...latest} />
         </Section>
         <Text className="text-center text-sm font-semibold text-dim">
           {expo.name} · Version {expo.version}

@@ -1,21 +1,25 @@
+import { isRunningInExpoGo } from "expo";
+import { Platform } from "react-native";
 import { prepareSearch } from "@/hooks/useCatalog";
 import { ask } from "@/hooks/useQuestion";
 import { changeStored, useStored } from "@/hooks/useStored";
 import { BackupError, checkBackupSize, readBackup, type Backup } from "@/journal/backup";
-import { afterMerge, afterReplace } from "@/journal/edits";
+import { waitingDraft, type Draft } from "@/journal/draft";
+import { afterImport } from "@/journal/edits";
 import { formatCount } from "@/journal/formatCount";
-import { mergeEntries } from "@/journal/order";
+import { mergeEntries, replaceEntries } from "@/journal/merge";
 import { backupFiles } from "@/services/backupFiles";
 import { scheduler } from "@/services/scheduler";
+import { explainSaveFailure } from "@/services/storage/errors";
 import type { OnProgress } from "@/types/work";
 import { runInSlices } from "@/utils/slices";
-import { entryCount, SAVE_FAILED } from "@/utils/text";
+import { entryCount } from "@/utils/text";
+import type { Outcome } from "./useOutcome";
 
-export interface Outcome {
-  tone: "done" | "problem";
-  title: string;
-  detail: string;
-}
+type Result = Omit<Outcome, "from">;
+
+/** The app's own build raises this limit; see plugins/withLargeStorage.js. */
+const EXPO_GO_LIMIT = " Expo Go holds 6 MB, which must fit your journal and the entries that change.";
 
 export interface Progress {
   step: "Checking" | "Saving";
@@ -40,39 +44,44 @@ async function pickBackup(report: Report): Promise<Backup | null> {
   return runInSlices(readBackup(bytes), reporting(report, "Checking"));
 }
 
-async function applyBackup(backup: Backup, report: Report): Promise<Outcome | null> {
+function askHow({ entries: incoming }: Backup): Promise<"merge" | "replace" | null> {
   const { entries } = useStored.getState();
-  const merge = mergeEntries(entries, backup.entries);
-  const removed = merge.entries.length - backup.entries.length;
-  report(null);
-  const way = await ask({
+  const { added, updated } = mergeEntries(entries, incoming);
+  const { removed, reverted } = replaceEntries(entries, incoming);
+  return ask({
     title: "Import this backup?",
     message:
-      `The file has ${entryCount(backup.entries.length)}.\n\n` +
-      `Merge adds ${formatCount(merge.added)} and updates ${formatCount(merge.updatedIds.size)}, and keeps your settings.\n\n` +
-      `Replace removes ${formatCount(removed)} of yours that the file lacks, and takes the file's entries and settings.`,
+      `The file has ${entryCount(incoming.length)}.\n\n` +
+      `Merge adds ${formatCount(added)} and updates ${formatCount(updated)}, and keeps your settings.\n\n` +
+      `Replace removes ${formatCount(removed)} of yours that the file lacks, ` +
+      `overwrites ${formatCount(reverted)} with an older version, and takes the file's settings.`,
     choices: [
       { id: "merge", label: "Merge", testID: "import-merge" },
       { id: "replace", label: "Replace", destructive: true, testID: "import-replace" },
     ],
     dismiss: "Cancel",
   });
-  if (!way) return null;
+}
 
-  const saving = reporting(report, "Saving");
-  if (way === "merge") {
-    await changeStored((stored) => afterMerge(stored, backup), saving);
-    return {
-      tone: "done",
-      title: "Backup merged",
-      detail: `Added ${entryCount(merge.added)} and updated ${formatCount(merge.updatedIds.size)}.`,
-    };
-  }
+async function merge(backup: Backup, saving: OnProgress): Promise<Result> {
+  let detail = "";
+  await changeStored((stored) => {
+    const { entries, added, updated } = mergeEntries(stored.entries, backup.entries);
+    detail = `Added ${entryCount(added)} and updated ${formatCount(updated)}.`;
+    return afterImport(stored, entries);
+  }, saving);
+  return { tone: "done", title: "Backup merged", detail };
+}
+
+async function replace(backup: Backup, saving: OnProgress): Promise<Result> {
   const wantsReminders = backup.settings.notifications === true;
   const blocked = wantsReminders && !(await scheduler.requestPermission().catch(() => false));
   const settings = blocked ? { ...backup.settings, notifications: false } : backup.settings;
   await changeStored(
-    (stored) => ({ ...afterReplace(stored, backup), settings: { ...stored.settings, ...settings } }),
+    (stored) => ({
+      ...afterImport(stored, replaceEntries(stored.entries, backup.entries).entries),
+      settings: { ...stored.settings, ...settings },
+    }),
     saving,
   );
   const detail = `Your journal now has ${entryCount(backup.entries.length)}.${blocked ? " Reminders are off, because notifications aren't allowed here." : ""}`;
@@ -80,7 +89,10 @@ async function applyBackup(backup: Backup, report: Report): Promise<Outcome | nu
 }
 
 /** Picks, checks, asks and stores. Resolves with what to tell the player, or null when they cancel. */
-export async function importBackup(report: Report): Promise<Outcome | null> {
+export async function importBackup(
+  report: Report,
+  settleDraft: (draft: Draft, title: string) => Promise<boolean>,
+): Promise<Result | null> {
   let backup: Backup | null;
   try {
     backup = await pickBackup(report);
@@ -93,10 +105,17 @@ export async function importBackup(report: Report): Promise<Outcome | null> {
           detail: "Nothing was changed. Check that the file is on this device and try again.",
         };
   }
+  report(null);
+  if (!backup) return null;
+  // The draft of a new entry touches nothing that a file can bring.
+  const draft = waitingDraft(useStored.getState());
+  if (draft?.original && !(await settleDraft(draft, "Finish your draft before importing?"))) return null;
+  const way = await askHow(backup);
   try {
-    return backup && (await applyBackup(backup, report));
-  } catch {
-    return { tone: "problem", title: SAVE_FAILED, detail: "Nothing was imported. A journal holds up to 100 MB." };
+    return way && (await { merge, replace }[way](backup, reporting(report, "Saving")));
+  } catch (error) {
+    const limit = Platform.OS === "android" && isRunningInExpoGo() ? EXPO_GO_LIMIT : "";
+    return { tone: "problem", ...explainSaveFailure(error, `Nothing was imported.${limit}`) };
   } finally {
     setTimeout(prepareSearch, 0);
   }

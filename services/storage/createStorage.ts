@@ -1,117 +1,173 @@
-import { z } from "zod";
-import type { Device, Stored, StoredKey } from "@/types/storage";
+import type { Damage, Device, Stored, StoredKey } from "@/types/storage";
 import type { OnProgress } from "@/types/work";
-import { STORED_KEYS } from "./formats";
-import { parseJson } from "./parts";
-import { namesUnder, readKey, type Held } from "./read";
-import { SET_ASIDE, setAside, stage } from "./write";
+import { LoadError } from "./errors";
+import { EMPTY, HISTORY_KEYS, STORED_KEYS } from "./formats";
+import { CLEARING, emptyHead, headShape, isFromNewerApp, parsePending, PENDING, readHeads } from "./heads";
+import { namesUnder } from "./parts";
+import { emptySnapshot, readWhole, type Snapshot } from "./read";
+import { salvageKey } from "./salvage";
+import { ASIDE_FOLDERS, readSetAside, setAside, skippedAmong, unmarkSkipped } from "./setAside";
+import { shrinkInPlace } from "./shrink";
+import { skippingUnreadable, UNREADABLE, withDeadline } from "./unreadable";
+import { commit, stage } from "./write";
 
-/** New heads for several keys. Storing this one text commits them all; it then outranks the keys' own heads. */
-const PENDING = "pending";
-const pendingSchema = z.partialRecord(z.enum(STORED_KEYS), z.string().nullable());
-type Heads = z.infer<typeof pendingSchema>;
-
-/** Each key is replaced whole or not at all. Calls must not overlap: make them inside `device.exclusive`. */
+/**
+ * Each key is replaced whole or not at all, and no text is deleted unless it was superseded or cleared.
+ * Calls must not overlap: make them inside `device.exclusive`.
+ */
 export interface Storage {
-  load<Key extends StoredKey>(key: Key): Promise<{ value: Stored[Key]; damaged: boolean }>;
-  save<Key extends StoredKey>(key: Key, value: Stored[Key]): Promise<void>;
-  /** Saves several keys, all or none. */
-  saveTogether(changes: Partial<Stored>, onProgress?: OnProgress): Promise<void>;
-  /** Deletes a key and all its parts. It needs no free space. */
-  remove(key: StoredKey): Promise<void>;
-  removeSetAside(): Promise<void>;
+  /** The first read of every key. It throws when a read fails or hangs. */
+  open(): Promise<void>;
+  load(): Promise<{ stored: Stored; damage: Damage[] }>;
+  /** Saves the given keys, all or none. */
+  save(changes: Partial<Stored>, onProgress?: OnProgress): Promise<void>;
+  /** Stores what was salvaged, and finishes what an earlier launch broke off. */
+  repair(): Promise<void>;
+  /** Deletes everything but the settings. It needs no free space. */
+  clear(): Promise<void>;
+  damagedTexts(): Promise<[name: string, text: string][]>;
 }
 
 const ignore = (): void => undefined;
 
-export function createStorage(device: Device): Storage {
-  const held = new Map<StoredKey, Held>();
+/** With `skipUnreadable`, a text whose read throws counts as damage and no longer stops the load. */
+export function createStorage(platform: Device, { skipUnreadable = false } = {}): Storage {
+  const timed = withDeadline(platform);
+  // After the load there is no deadline, which would also pass while a phone keeps the app suspended.
+  const device = skipUnreadable ? skippingUnreadable(timed) : platform;
+  const snapshots = new Map<StoredKey, Snapshot>();
+  /** Texts that an earlier launch had to skip, and that this one has read. */
+  let regained: string[] = [];
 
-  const put = (name: string, text: string | null): Promise<void> =>
-    text === null ? device.removeMany([name]) : device.set(name, text);
-  const headsIn = (text: string | null): Heads =>
-    text === null ? {} : (pendingSchema.safeParse(parseJson(text)).data ?? {});
-
-  /** Reads only the head while it is the one last seen. */
-  async function current(key: StoredKey): Promise<Held> {
-    const [pending, own] = await device.getMany([PENDING, key]);
-    const { [key]: head = own } = headsIn(pending);
-    const known = held.get(key);
-    if (known?.head === head) return known;
-    const read = await readKey(device, key, head, known?.parts ?? []);
-    held.set(key, read);
-    return read;
+  async function read(reader: Device, key: StoredKey, head: string | null): Promise<Snapshot> {
+    // A newer form has another shape. The old shape with a new number may be a damaged digit.
+    if (isFromNewerApp(head) && !(skipUnreadable && headShape(head)))
+      throw new LoadError("It was saved by a newer version of the app.", headShape(head) !== undefined);
+    const whole = head !== null && (await readWhole(reader, key, head, snapshots.get(key)));
+    if (whole && regained.length === 0) return whole;
+    const marked = skippedAmong(await reader.names()).filter((name) => name.startsWith(`${key}/`));
+    const back = marked.filter((name) => regained.includes(name));
+    if (whole && back.length === 0) return whole;
+    const names = (await namesUnder(reader, key)).filter((name) => back.includes(name) || !marked.includes(name));
+    return head === null && names.length === 0 ? emptySnapshot(key) : salvageKey(reader, key, head, names, back);
   }
 
-  /** iOS keeps a failed write in memory and may flush it later, so the old text is put back. */
-  async function commit(name: string, text: string | null, old: string | null): Promise<void> {
+  /** Reads no more of a key than its head while that is the one last seen. */
+  async function current(reader = device): Promise<Map<StoredKey, Snapshot>> {
+    const heads = await readHeads(reader);
+    for (const [at, key] of STORED_KEYS.entries())
+      if (snapshots.get(key)?.head !== heads[at]) snapshots.set(key, await read(reader, key, heads[at]));
+    return snapshots;
+  }
+
+  async function finishClear(): Promise<void> {
+    await device.removeMany(await namesUnder(device, ...HISTORY_KEYS, ...ASIDE_FOLDERS));
+    await device.removeMany([PENDING, ...HISTORY_KEYS.filter((key) => key !== "entries")]);
+    await device.removeMany(["entries"]);
+    regained = [];
+  }
+
+  /** Carries out a Clear, or a save of several keys, that is committed but not finished. */
+  async function settle(): Promise<void> {
+    const [pending, entriesHead] = await device.getMany([PENDING, "entries"]);
+    if (entriesHead === CLEARING) return finishClear();
+    const heads = pending !== null && parsePending(pending);
+    if (!heads) return;
+    for (const [key, head] of Object.entries(heads)) await device.set(key, head);
+    await device.removeMany([PENDING]);
+  }
+
+  /** Deletes what earlier saves, whole or broken off, left under the keys that have since been read whole. */
+  async function sweep(): Promise<void> {
+    const whole = [...(await current())].filter(([, { damage }]) => !damage);
+    const names = await device.names();
+    const inUse = whole.flatMap(([, { index, parts }]) => [index, ...parts.map((part) => part.name)]);
+    const kept = new Set([...inUse, ...skippedAmong(names)]);
+    await device.removeMany(
+      names.filter((name) => !kept.has(name) && whole.some(([key]) => name.startsWith(`${key}/`))),
+    );
+    await device.removeMany(
+      whole.filter(([key, { head }]) => key !== "settings" && head === emptyHead(key)).map(([key]) => key),
+    );
+  }
+
+  async function replace(
+    before: Map<StoredKey, Snapshot>,
+    changes: Partial<Stored>,
+    onProgress?: OnProgress,
+  ): Promise<void> {
+    const after = new Map<StoredKey, Snapshot & { head: string }>();
+    const written: string[] = [];
+    const tracked: Device = { ...device, set: (name, text) => (written.push(name), device.set(name, text)) };
     try {
-      await put(name, text);
-    } catch (error) {
-      await put(name, old).catch(ignore);
-      throw error;
-    }
-  }
-
-  async function settlePending(): Promise<void> {
-    const [pending] = await device.getMany([PENDING]);
-    if (pending === null) return;
-    for (const [key, head] of Object.entries(headsIn(pending))) await put(key, head);
-    await put(PENDING, null);
-  }
-
-  /** Deletes what earlier saves, whole or broken off, left under these keys. */
-  async function sweep(keys: StoredKey[]): Promise<void> {
-    for (const key of keys) {
-      const [{ index, parts, unreadable }, names] = await Promise.all([current(key), namesUnder(device, key)]);
-      const inUse = new Set([index, ...parts.map((part) => part.name)]);
-      if (unreadable.size === 0) await device.removeMany(names.filter((name) => !inUse.has(name)));
-    }
-  }
-
-  async function saveTogether(changes: Partial<Stored>, onProgress?: OnProgress): Promise<void> {
-    const before = new Map<StoredKey, Held>();
-    for (const key of STORED_KEYS.filter((one) => changes[one] !== undefined)) {
-      const state = await current(key);
-      if (state.value !== changes[key] || state.unreadable.size > 0) before.set(key, state);
-    }
-    if (before.size === 0) return;
-    await settlePending();
-
-    const after = new Map<StoredKey, Held>();
-
-    try {
-      for (const [key, state] of before) {
-        await setAside(device, state);
-        after.set(key, await stage(device, key, changes[key], state, key === "entries" ? onProgress : undefined));
+      for (const [key, snapshot] of before) {
+        await setAside(device, snapshot);
+        after.set(key, await stage(tracked, key, changes[key], snapshot, key === "entries" ? onProgress : undefined));
       }
       const heads = [...after].map(([key, { head }]) => [key, head] as const);
-      const [name, text] =
-        heads.length === 1 ? heads[0] : ([PENDING, JSON.stringify(Object.fromEntries(heads))] as const);
-      await commit(name, text, name === PENDING ? null : (before.get(name)?.head ?? null));
+      const [pending, own] = await device.getMany([PENDING, heads[0][0]]);
+      // A damaged `pending` is replaced along with the entries that were salvaged because of it.
+      if (heads.length === 1 && (pending === null || !after.has("entries"))) await commit(device, ...heads[0], own);
+      else await commit(device, PENDING, JSON.stringify(Object.fromEntries(heads)), pending);
     } catch (error) {
-      await sweep([...before.keys()]).catch(ignore);
+      await device.removeMany(written.filter((name) => name.includes("/"))).catch(ignore);
+      await sweep().catch(ignore);
       throw error;
     }
+    after.forEach((snapshot, key) => snapshots.set(key, snapshot));
+  }
 
-    after.forEach((state, key) => held.set(key, state));
-    // The save is safe by now. Whatever of this fails, the next save does.
-    await sweep([...after.keys()]).catch(ignore);
-    if (after.size > 1) await settlePending().catch(ignore);
+  async function save(changes: Partial<Stored>, onProgress?: OnProgress): Promise<void> {
+    const before = new Map(
+      [...(await current())].filter(
+        ([key, { value, damage }]) => changes[key] !== undefined && (value !== changes[key] || damage),
+      ),
+    );
+    if (before.size === 0) return;
+    await settle();
+
+    const entries = before.size === 1 && before.get("entries");
+    const shrunk = entries && (await shrinkInPlace(device, entries, changes.entries ?? []));
+    if (shrunk) return void snapshots.set("entries", shrunk);
+
+    await replace(before, changes, onProgress);
+    // The save is safe by now. Whatever of this fails, the next save or launch does.
+    await tidyUp([...before.keys()]).catch(ignore);
+  }
+
+  async function tidyUp(keys: StoredKey[]): Promise<void> {
+    if (keys.includes("entries")) await unmarkSkipped(device, regained.splice(0));
+    await settle();
+    await sweep();
   }
 
   return {
-    async load<Key extends StoredKey>(key: Key) {
-      const { value, unreadable } = await current(key);
-      return { value: value as Stored[Key], damaged: unreadable.size > 0 };
+    async open() {
+      const skipped = skippedAmong(await timed.names()).filter((name) => name.startsWith("entries/"));
+      const texts = await skippingUnreadable(timed).getMany(skipped);
+      regained = skipped.filter((_, at) => texts[at] !== UNREADABLE);
+      await current(skipUnreadable ? device : timed);
     },
-    save: (key, value) => saveTogether({ [key]: value }),
-    saveTogether,
-    async remove(key) {
-      await settlePending();
-      await commit(key, null, (await current(key)).head);
-      await sweep([key]);
+    async load() {
+      const all = [...(await current())];
+      return {
+        stored: { ...EMPTY, ...Object.fromEntries(all.map(([key, { value }]) => [key, value])) },
+        damage: all.flatMap(([, { damage }]) => damage ?? []),
+      };
     },
-    removeSetAside: async () => device.removeMany(await namesUnder(device, SET_ASIDE)),
+    save,
+    async repair() {
+      await settle();
+      await sweep();
+      for (const [key, { value, damage }] of snapshots) if (damage) await save({ [key]: value });
+    },
+    async clear() {
+      await settle();
+      const [head] = await device.getMany(["entries"]);
+      // With no head to overwrite, the mark needs room. Without it, what is left of a broken-off Clear shows again.
+      await commit(device, "entries", CLEARING, head).catch((error) => head === null || Promise.reject(error));
+      await finishClear();
+    },
+    damagedTexts: () => readSetAside(device, [...snapshots.values()]),
   };
 }

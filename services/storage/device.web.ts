@@ -1,5 +1,6 @@
 import { delMany, getMany, keys, set } from "idb-keyval";
 import type { Device } from "@/types/storage";
+import { LoadError } from "./errors";
 
 const NAME = "gaming-session-log";
 const otherTabs = new BroadcastChannel(NAME);
@@ -10,8 +11,9 @@ export const device: Device = {
   set: (name, text) => set(name, text),
   removeMany: (names) => delMany(names),
   names: () => keys<string>(),
+  persist: () => navigator.storage.persist(),
   exclusive: async (task) => {
-    if (!isSecureContext) throw new Error("In a browser the app needs an address on localhost or https.");
+    if (!isSecureContext) throw new LoadError("In a browser the app needs an address on localhost or https.");
     return navigator.locks.request(NAME, task);
   },
   announce: () => otherTabs.postMessage(null),

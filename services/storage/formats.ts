@@ -1,29 +1,32 @@
 import { z } from "zod";
 import { draftSchema } from "@/journal/draft";
-import { entryShape, type Entry } from "@/journal/entry";
-import { mergeEntries } from "@/journal/order";
+import { storedEntrySchema, type Entry } from "@/journal/entry";
 import { DEFAULT_SETTINGS, settingsSchema } from "@/journal/settings";
 import { recentSchema } from "@/search/recents";
 import type { Stored, StoredKey } from "@/types/storage";
 
 export const EMPTY: Stored = { entries: [], draft: null, recentFilters: [], settings: DEFAULT_SETTINGS };
 export const STORED_KEYS = Object.keys(EMPTY) as StoredKey[];
+/** What Clear all history deletes. */
+export const HISTORY_KEYS = STORED_KEYS.filter((key) => key !== "settings");
 
-/** How one key's JSON is checked. A list is checked item by item, so that one bad item costs no other. */
-type Format =
-  | { list: true; keep: (items: unknown[]) => unknown[]; mend: (items: unknown[]) => unknown[] }
-  | { list: false; schema: z.ZodType };
+/** The keys that are stored as one JSON text. Entries are stored one by one, so that a bad one costs no other. */
+export const VALUE_SCHEMAS = {
+  draft: draftSchema.nullable(),
+  recentFilters: z.array(recentSchema),
+  settings: settingsSchema,
+} satisfies Record<Exclude<StoredKey, "entries">, z.ZodType>;
 
-const compiledEntry = z.compile(entryShape);
+const compiledEntry = z.compile(storedEntrySchema);
 
-export const FORMATS: Record<StoredKey, Format> = {
-  entries: {
-    list: true,
-    keep: (items) => items.filter((item) => z.validate(compiledEntry, item)),
-    // Entries gathered from damaged storage may be out of order, or there twice.
-    mend: (items) => mergeEntries([], items as Entry[]).entries,
-  },
-  draft: { list: false, schema: draftSchema },
-  recentFilters: { list: false, schema: z.array(recentSchema) },
-  settings: { list: false, schema: settingsSchema },
-};
+export function isEntry(item: unknown): item is Entry {
+  return z.validate(compiledEntry, item);
+}
+
+export function parseJson(text: string | null | undefined): unknown {
+  try {
+    return JSON.parse(text ?? "");
+  } catch {
+    return undefined;
+  }
+}

@@ -1,3 +1,7 @@
+import { z } from "zod";
+import type { Device } from "@/types/storage";
+import { parseJson } from "./formats";
+
 /** In UTF-16 units: at most 192 KB of UTF-8, against the 2 MB that Android can read back. */
 const PART_LENGTH = 64_000;
 
@@ -8,19 +12,30 @@ export interface Part {
   bytes: number;
 }
 
-export function parseJson(text: string | null): unknown {
-  try {
-    return JSON.parse(text ?? "");
-  } catch {
-    return undefined;
-  }
+const indexSchema = z
+  .array(z.tuple([z.string(), z.number()]))
+  .refine((rows) => new Set(rows.map(([name]) => name)).size === rows.length);
+
+/** The name and size of each part, in order. */
+export function parseIndex(text: string | null | undefined): [name: string, bytes: number][] | undefined {
+  return indexSchema.safeParse(parseJson(text)).data;
 }
 
-/** The items of a part. Each has a line of its own, so those around a damaged one can still be read. */
-export function readItems(text: string | null): { items: unknown[]; whole: boolean } {
-  const json = parseJson(text);
-  if (Array.isArray(json)) return { items: json, whole: true };
-  return { items: (text ?? "").split("\n").map((line) => parseJson(line.replace(/^\[|[,\]]$/g, ""))), whole: false };
+export function indexText(parts: Part[]): string {
+  return JSON.stringify(parts.map(({ name, bytes }) => [name, bytes]));
+}
+
+/** Each item has a line of its own, so those around a damaged one can still be read. */
+export function partText(lines: string[]): string {
+  return `[${lines.join(",\n")}]`;
+}
+
+export function byteLength(text: string): number {
+  return new TextEncoder().encode(text).length;
+}
+
+export async function namesUnder(device: Device, ...folders: string[]): Promise<string[]> {
+  return (await device.names()).filter((name) => folders.some((folder) => name.startsWith(`${folder}/`)));
 }
 
 /** Cuts a long text into items that fit in a part even when every character needs escaping. */
@@ -36,7 +51,7 @@ export function* layOut(list: unknown[], stored: Part[]): Generator<Part | { ite
   let length = 0;
   let at = 0;
   const close = (): { items: unknown[]; text: string } => {
-    const part = { items: list.slice(at - lines.length, at), text: `[${lines.join(",\n")}]` };
+    const part = { items: list.slice(at - lines.length, at), text: partText(lines) };
     lines = [];
     length = 0;
     return part;

@@ -1,24 +1,42 @@
 import { randomUUID } from "expo-crypto";
-import { MAX_BACKUP_BYTES } from "@/journal/backup";
+import { MAX_ENTRY_BYTES } from "@/journal/backup";
 import type { Device, StoredKey } from "@/types/storage";
-import type { OnProgress } from "@/types/work";
-import { FORMATS } from "./formats";
-import { layOut, slicesOf } from "./parts";
-import { nothingHeld, VERSION, type Held } from "./read";
+import type { OnProgress, Work } from "@/types/work";
+import { runInSlices } from "@/utils/slices";
+import { JournalTooLargeError } from "./errors";
+import { emptyHead, headText, newRevision } from "./heads";
+import { byteLength, indexText, layOut, slicesOf, type Part } from "./parts";
+import { emptySnapshot, type Snapshot } from "./read";
 
 /** iOS replaces a text safely only while it stays under 1,024 characters, and three heads may share one text. */
 const INLINE_LENGTH = 150;
-/** A journal never grows past what its own backup may weigh, less the rest of that file. */
-const MAX_BYTES = MAX_BACKUP_BYTES - 1000;
 
-export const SET_ASIDE = "setAside";
-
-export async function setAside(device: Device, { unreadable }: Held): Promise<void> {
-  for (const [name, text] of unreadable) {
-    if (text !== null) await device.set(`${SET_ASIDE}/${randomUUID()}/${name}`, text);
-    // Each is copied once, also when the write that follows fails and is tried again.
-    unreadable.set(name, null);
+/** Overwrites a text. iOS keeps a failed write in memory and may flush it later, so the old text is put back. */
+export async function commit(device: Device, name: string, text: string, old: string | null): Promise<void> {
+  try {
+    await device.set(name, text);
+  } catch (error) {
+    await (old === null ? device.removeMany([name]) : device.set(name, old)).catch(() => undefined);
+    throw error;
   }
+}
+
+/** The parts of a list, with the text of each new one. It refuses a list that is too large before any is written. */
+function* planParts(list: unknown[], stored: Part[], index: string): Work<{ part: Part; text?: string }[]> {
+  const plan: { part: Part; text?: string }[] = [];
+  let bytes = 0;
+  let done = 0;
+  for (const laid of layOut(list, stored)) {
+    const text = "text" in laid ? laid.text : undefined;
+    const part = "text" in laid ? { name: `${index}.${done}`, items: laid.items, bytes: byteLength(laid.text) } : laid;
+    // A backup has no line break after each entry.
+    bytes += part.bytes - part.items.length;
+    if (bytes > MAX_ENTRY_BYTES) throw new JournalTooLargeError("The journal would pass 100 MB.");
+    plan.push({ part, text });
+    done += part.items.length;
+    yield done / list.length;
+  }
+  return plan;
 }
 
 /** Writes a value's new parts and index under fresh names. Nothing changes until the returned head is stored. */
@@ -26,32 +44,25 @@ export async function stage(
   device: Device,
   key: StoredKey,
   value: unknown,
-  current: Held,
+  current: Snapshot,
   onProgress?: OnProgress,
-): Promise<Held> {
-  const staged = { ...nothingHeld(key), value };
-  if (value === null) return staged;
-  const list = FORMATS[key].list ? (value as unknown[]) : slicesOf(JSON.stringify(value));
+): Promise<Snapshot & { head: string }> {
+  const staged = { ...emptySnapshot(key), value };
+  const list = key === "entries" ? (value as unknown[]) : slicesOf(JSON.stringify(value));
   if (list.length <= 1) {
-    const head = JSON.stringify({ version: VERSION, value });
+    const head = headText({ value });
     if (head.length <= INLINE_LENGTH) return { ...staged, head };
   }
 
   const index = `${key}/${randomUUID().slice(-12)}`;
-  let bytes = 0;
-  let done = 0;
-  for (const laid of layOut(list, current.parts)) {
-    const fresh = "text" in laid;
-    const part = fresh
-      ? { name: `${index}.${done}`, items: laid.items, bytes: new TextEncoder().encode(laid.text).length }
-      : laid;
-    bytes += part.bytes;
-    if (bytes > MAX_BYTES) throw new Error("The journal would pass 100 MB.");
-    if (fresh) await device.set(part.name, laid.text);
+  const plan = await runInSlices(planParts(list, current.parts, index));
+  if (current.head === null && !current.damage) await commit(device, key, emptyHead(key), null);
+  for (const { part, text } of plan) {
+    if (text !== undefined) await device.set(part.name, text);
     staged.parts.push(part);
-    done += part.items.length;
-    onProgress?.(done / list.length);
+    onProgress?.(staged.parts.length / plan.length);
   }
-  await device.set(index, JSON.stringify(staged.parts.map((part) => [part.name, part.bytes])));
-  return { ...staged, index, head: JSON.stringify({ version: VERSION, index }) };
+  await device.set(index, indexText(staged.parts));
+  const { revision = newRevision() } = current;
+  return { ...staged, index, revision, head: headText({ index, revision }) };
 }

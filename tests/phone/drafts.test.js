@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { store } from "../support/memoryStore";
-import { answer, launch, log, moveApp, NOW, stored, tap, type, wait } from "../support/phone";
+import { answer, lastAlert, launch, log, moveApp, NOW, stored, tap, type, wait } from "../support/phone";
 import { anEntry } from "../support/samples.mjs";
 
 const DAY = 86_400_000;
@@ -160,6 +160,37 @@ describe("an existing entry", () => {
     await tap("save-entry");
     expect(screen.queryByTestId("save-entry")).toBeNull();
     expect(await stored("entries")).toEqual([entry]);
+  });
+});
+
+describe("on a full store", () => {
+  test("the editor can be left, and says what was kept", async () => {
+    await editExisting();
+    await typeSlowly("notes", "Auto-saved");
+    store.leaveFree(0);
+    await discard();
+    expect(screen.queryByTestId("save-entry")).toBeNull();
+    expect(lastAlert()).toMatch(
+      /^Couldn't discard everything.*\nThe changes that were auto-saved are still in the entry.$/,
+    );
+    expect(await stored("entries")).toMatchObject([{ notes: "Auto-saved" }]);
+  });
+
+  test("a draft can be discarded, and an entry deleted along with its draft", async () => {
+    await editExisting({ entries: [anEntry({ at: NOW }), anEntry({ at: 0 })] });
+    await typeSlowly("minutes", "2000");
+    store.leaveFree(0);
+    await discard();
+    expect([lastAlert(), await stored("draft")]).toEqual([expect.stringMatching(/^Discard changes/), null]);
+
+    await launch();
+    await reopen();
+    await typeSlowly("minutes", "2000");
+    await launch({ fault: () => store.leaveFree(0) });
+    await tap("entry-row");
+    await tap("Delete");
+    await answer("Delete");
+    expect([(await stored("entries")).length, await stored("draft")]).toEqual([1, null]);
   });
 });
 

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { Linking, Platform } from "react-native";
 import { centre } from "../support/notificationCentre";
-import { answer, launch, log, moveApp, stored, tap } from "../support/phone";
+import { answer, lastAlert, launch, log, moveApp, stored, tap } from "../support/phone";
 
 const theSwitch = () => screen.getByRole("switch", { name: "Notifications" });
 const triggers = (type) => centre.pending.map(({ trigger }) => trigger).filter((trigger) => trigger.type === type);
@@ -55,11 +55,12 @@ test("a session at 19:00 on a Tuesday silences tonight, and deleting it brings t
   expect(centre.pending).toEqual(DAILY);
 });
 
-test("permission that is withdrawn while the app is away turns the switch off", async () => {
+test("permission that is withdrawn while the app is away turns the switch off, and says why", async () => {
   await turnOn("granted");
   centre.permission = "denied";
   await moveApp("active");
   expect(theSwitch()).not.toBeChecked();
+  expect(lastAlert()).toMatch(/^Reminders are off[^]*system settings/);
   expect(await stored("settings")).toMatchObject({ notifications: false });
   expect(centre.pending).toEqual([]);
 });

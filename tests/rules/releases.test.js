@@ -1,11 +1,14 @@
 // The fixtures were written by released versions. Add to them when a format changes; never edit one.
 import { readFileSync } from "node:fs";
-import { loadStored, useStored } from "@/hooks/useStored";
+import { readDamagedTexts, useStored } from "@/hooks/useStored";
 import { readBackup } from "@/journal/backup";
+import { draftForm } from "@/journal/draft";
 import BACKUP_V1 from "../fixtures/backup-v1.json";
 import STORED_V1 from "../fixtures/stored-v1.json";
+import STORED_V1_MARKED from "../fixtures/stored-v1-marked.json";
 import { finish } from "../support/finish.mjs";
 import { store } from "../support/memoryStore";
+import { launch } from "../support/storage";
 
 const { entries, settings } = BACKUP_V1;
 
@@ -16,13 +19,26 @@ test("a version 1 backup opens whole", () => {
 
 test("version 1 storage opens whole", async () => {
   store.reset("android", STORED_V1);
-  await loadStored();
+  await launch();
   expect(useStored.getState()).toMatchObject({
     phase: "ready",
-    damaged: [],
+    damage: [],
     entries,
     settings: { theme: "teal", autoSave: true, notifications: false, reminderTime: "21:30" },
     recentFilters: [{ keyword: "boss", types: ["session"], statuses: [], game: null, tags: [], when: "last30" }],
     draft: { entryId: entries[0].id, original: entries[0], fields: { minutes: "2000", tagText: "half" } },
   });
+});
+
+test("a version 1 draft reopens with what was unfinished", async () => {
+  store.reset("android", STORED_V1);
+  await launch();
+  expect(draftForm(useStored.getState())).toMatchObject({ title: entries[0].title, minutes: "2000", tagText: "half" });
+});
+
+test("version 1 storage with a revision, a skipped part and set-aside text opens whole", async () => {
+  store.reset("android", STORED_V1_MARKED);
+  await launch();
+  expect(useStored.getState()).toMatchObject({ entries: entries.slice(1), damage: [{ regained: true, lost: false }] });
+  expect(await readDamagedTexts()).toEqual([[expect.stringMatching(/settings$/), "{oops"]]);
 });

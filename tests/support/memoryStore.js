@@ -20,7 +20,9 @@ export const store = {
       failsAt: () => false,
       killAt: Infinity,
       dead: false,
-      unreadable: false,
+      /** Whether a read of this name throws, or never ends. The list of names is read as "". */
+      throwsOn: () => false,
+      hangsOn: () => false,
     });
   },
 
@@ -32,6 +34,10 @@ export const store = {
 
   killAtWrite(index) {
     store.killAt = store.writes + index;
+  },
+
+  leaveFree(bytes) {
+    store.capacity = sizeOf(store.disk) + bytes;
   },
 
   texts: () => Object.fromEntries(store.disk),
@@ -53,8 +59,9 @@ function write(change, { growth = 0, beforeDying = () => {} } = {}) {
   store.disk = new Map(store.memory);
 }
 
-function read(name) {
-  if (store.dead || store.unreadable) throw new Error("disk I/O error");
+async function read(name) {
+  if (store.hangsOn(name)) await new Promise(() => {});
+  if (store.dead || store.throwsOn(name)) throw new Error("disk I/O error");
   const text = store.memory.get(name) ?? null;
   if (store.platform === "android" && text !== null && Buffer.byteLength(text) > ANDROID_ROW_BYTES) {
     throw new Error("Row too big to fit into CursorWindow");
@@ -77,9 +84,9 @@ const AsyncStorage = {
     store.bytesWritten += Buffer.byteLength(text);
   },
   multiRemove: async (names) => write((memory) => names.forEach((name) => memory.delete(name))),
-  multiGet: async (names) => names.map((name) => [name, read(name)]),
+  multiGet: (names) => Promise.all(names.map(async (name) => [name, await read(name)])),
   async getAllKeys() {
-    read("");
+    await read("");
     return [...store.memory.keys()];
   },
 };

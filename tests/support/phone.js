@@ -49,7 +49,7 @@ export async function launch({ entries, settings, fault } = {}) {
   store.restart();
   for (const memory of [useStored, useCatalog, useSearch, useQuestion, useLastTap])
     memory.setState(memory.getInitialState(), true);
-  await createStorage(device).saveTogether({
+  await createStorage(device).save({
     entries: entries && [...entries].sort(newestFirst),
     settings: settings && { ...DEFAULT_SETTINGS, ...settings },
   });
@@ -59,7 +59,7 @@ export async function launch({ entries, settings, fault } = {}) {
   await wait(300);
 }
 
-export const stored = async (key) => (await createStorage(device).load(key)).value;
+export const stored = async (key) => (await createStorage(device).load()).stored[key];
 
 export async function tap(target) {
   await fireEvent.press(

@@ -1,0 +1,27 @@
+import { useEffect, useState } from "react";
+import { Text } from "react-native";
+import ActionButton from "@/components/ActionButton";
+import Card from "@/components/Card";
+import { shareFile } from "@/hooks/useExport";
+import { readDamagedTexts } from "@/hooks/useStored";
+
+const FILE_NAME = "gaming-session-log-damaged.json";
+
+/** Shows only while the device keeps stored text that could not be read in full. */
+export default function DamagedText() {
+  const [texts, setTexts] = useState<[name: string, text: string][]>([]);
+  useEffect(() => void readDamagedTexts().then(setTexts, () => undefined), []);
+  if (texts.length === 0) return null;
+  return (
+    <Card>
+      <Text className="text-sm font-semibold text-dim">
+        Damaged text was set aside on this device. Save it to a file to look through it in a text editor.
+      </Text>
+      <ActionButton
+        label="Save damaged text"
+        tone="quiet"
+        onPress={() => shareFile(FILE_NAME, [JSON.stringify(Object.fromEntries(texts), null, 2)])}
+      />
+    </Card>
+  );
+}
