@@ -3,7 +3,7 @@ const expo = require("eslint-config-expo/flat");
 const globals = require("globals");
 
 /** From the top down. A folder imports from the layers below its own, never from one above. */
-const LAYERS = ["app", "screens", "components", "hooks", "services", "utils", "search", "journal"];
+const LAYERS = ["app", "screens", "components", "hooks", "services", "search", "utils", "journal"];
 const FRAMEWORKS = ["react", "react-*", "@react-*/*", "expo", "expo-*", "nativewind", "moti", "zustand"];
 
 module.exports = defineConfig([

@@ -2,6 +2,8 @@ const SUPPORT = "<rootDir>/tests/support";
 const ALIAS = { "^@/(.*)$": "<rootDir>/$1" };
 const MEMORY_STORE = { "^@react-native-async-storage/async-storage$": `${SUPPORT}/memoryStore.js` };
 
+const ES_MODULES = "stemmer|double-metaphone";
+
 const rules = {
   displayName: "rules",
   testMatch: ["<rootDir>/tests/rules/*.test.js"],
@@ -12,6 +14,7 @@ const rules = {
       { configFile: false, presets: ["babel-preset-expo"], caller: { name: "metro", platform: "ios" } },
     ],
   },
+  transformIgnorePatterns: [`/node_modules/(?!${ES_MODULES})`],
   moduleNameMapper: { ...ALIAS, ...MEMORY_STORE, "^expo-crypto$": `${SUPPORT}/nodeCrypto.js` },
   setupFiles: [`${SUPPORT}/seed.js`],
 };
@@ -32,7 +35,7 @@ function phone(platform) {
       "\\.(m?js|jsx|tsx?)$": [babel, { ...options, caller: { ...options.caller, supportsReactCompiler: true } }],
     },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
-      pattern.replace("(.pnpm|", "(moti|nativewind|@shopify/flash-list|"),
+      pattern.replace("(.pnpm|", `(moti|nativewind|@shopify/flash-list|${ES_MODULES}|`),
     ),
     moduleNameMapper: {
       ...MEMORY_STORE,

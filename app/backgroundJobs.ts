@@ -1,13 +1,10 @@
 import { runReminders } from "@/hooks/reminders";
-import { prepareSearch } from "@/hooks/useCatalog";
 import { runClock } from "@/hooks/useClock";
 import { tell } from "@/hooks/useQuestion";
+import { followJournal } from "@/hooks/useSearchIndex";
 import { followOtherTabs, useStored } from "@/hooks/useStored";
 import { device } from "@/services/storage/device";
 import { damageNotice } from "./damageNotice";
-
-/** Long enough for Home to have been drawn. */
-const PREPARE_AFTER_MS = 50;
 
 function reportDamage(): void {
   const { damage, entries } = useStored.getState();
@@ -29,14 +26,13 @@ function persistOnceWorthIt(): () => void {
 /** Starts everything that runs beside the screens once the journal has loaded, and returns its stop. */
 export function runBackgroundJobs(): () => void {
   reportDamage();
-  const timer = setTimeout(prepareSearch, PREPARE_AFTER_MS);
   const stops = [
     runClock(),
     runReminders(),
+    followJournal(),
     followOtherTabs(),
     persistOnceWorthIt(),
     useStored.subscribe((state, before) => state.damage !== before.damage && reportDamage()),
-    () => clearTimeout(timer),
   ];
   return () => stops.forEach((stop) => stop());
 }

@@ -1,6 +1,8 @@
 import type { LucideIcon } from "lucide-react-native";
 import X from "lucide-react-native/icons/x";
 import { Text, View } from "react-native";
+import { formatCount } from "@/journal/formatCount";
+import { entryCount } from "@/utils/text";
 import Glyph from "./Glyph";
 import IconButton from "./IconButton";
 import Touch from "./Touch";
@@ -9,6 +11,8 @@ interface Props {
   text: string;
   /** For a screen reader, where the text alone does not say enough. */
   label?: string;
+  /** How many entries a tap would find. */
+  count?: number;
   active?: boolean;
   icon?: LucideIcon;
   onPress?: () => void;
@@ -17,7 +21,7 @@ interface Props {
   testID?: string;
 }
 
-export default function Chip({ text, label, active = false, icon, onPress, remove, testID }: Props) {
+export default function Chip({ text, label, count, active = false, icon, onPress, remove, testID }: Props) {
   const color = active ? "page" : "text";
   const padding = remove ? "pl-4" : "px-4";
   const name = (
@@ -30,11 +34,12 @@ export default function Chip({ text, label, active = false, icon, onPress, remov
       {onPress ? (
         <Touch
           onPress={onPress}
-          aria-label={label}
+          aria-label={count === undefined ? label : `${label ?? text}, ${entryCount(count)}`}
           testID={testID}
           className={`shrink flex-row items-center gap-1 rounded-full ${padding}`}
         >
           {name}
+          {count !== undefined && <Text className="pl-0.5 font-display text-sm text-accent">{formatCount(count)}</Text>}
           {icon && <Glyph icon={icon} color={color} size={16} />}
         </Touch>
       ) : (

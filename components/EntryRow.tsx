@@ -3,9 +3,10 @@ import { Text, View } from "react-native";
 import { useIs24Hour } from "@/hooks/useClock";
 import { useJustSaved } from "@/hooks/useJustSaved";
 import type { Entry } from "@/journal/entry";
-import { hasMatch, highlight, markerFor } from "@/search/highlight";
-import { parseKeyword } from "@/search/keyword";
-import { snippetOf } from "@/search/snippet";
+import { runsIn } from "@/search/present/highlight";
+import type { Marker } from "@/search/present/marker";
+import { marksOf } from "@/search/present/marks";
+import { snippetOf } from "@/search/present/snippet";
 import { capitalized, clockTime, playTime, shortDate } from "@/utils/text";
 import Badge from "./Badge";
 import Glow from "./Glow";
@@ -19,22 +20,21 @@ interface Props {
   game: string;
   /** For lists that have no day headers. */
   dated?: boolean;
-  keyword?: string;
+  marker?: Marker;
   onOpen?: () => void;
 }
 
-export default function EntryRow({ entry, game, dated = false, keyword = "", onOpen }: Props) {
+export default function EntryRow({ entry, game, dated = false, marker, onOpen }: Props) {
   const navigation = useNavigation();
   const justSaved = useJustSaved((saved) => saved.id === entry.id);
-  const marker = markerFor(entry, parseKeyword(keyword));
-  const snippet = snippetOf(entry, marker);
-  const titleRuns = highlight(entry.title, marker);
+  const marks = marksOf({ ...entry, game }, marker);
+  const snippet = snippetOf(entry, marks);
   const time = clockTime(entry.occurredAt, useIs24Hour());
   const when = dated ? `${shortDate(entry.occurredAt)} · ${time}` : time;
 
   const open = (): void => {
     onOpen?.();
-    navigation.navigate("Detail", { id: entry.id, keyword });
+    navigation.navigate("Detail", { id: entry.id, marker });
   };
 
   // A title that holds a match is never cut short. Nor is a game, since games of a series differ at the end.
@@ -46,10 +46,10 @@ export default function EntryRow({ entry, game, dated = false, keyword = "", onO
         <View className="flex-1">
           <View className="flex-row items-center gap-2">
             <Text
-              numberOfLines={hasMatch(titleRuns) ? undefined : 2}
+              numberOfLines={marks.title.length > 0 ? undefined : 2}
               className="flex-1 text-left text-base font-bold text-white"
             >
-              <Marked runs={titleRuns} />
+              <Marked runs={runsIn(entry.title, marks.title)} />
             </Text>
             <Text className={`font-display text-base ${entry.durationMin > 0 ? "text-white" : "text-dim"}`}>
               {playTime(entry.durationMin)}
@@ -57,7 +57,7 @@ export default function EntryRow({ entry, game, dated = false, keyword = "", onO
           </View>
           <View className="flex-row flex-wrap items-center gap-x-2">
             <Text className="shrink grow-[1000] text-left text-sm font-semibold text-dim">
-              <Marked runs={highlight(game, marker)} />
+              <Marked runs={runsIn(game, marks.game)} />
             </Text>
             <View className="shrink grow flex-row items-center justify-between gap-2">
               <Text className="shrink font-display text-xs text-dim">{when}</Text>
@@ -67,8 +67,13 @@ export default function EntryRow({ entry, game, dated = false, keyword = "", onO
         </View>
       </View>
       {snippet.length > 0 && (
-        <Text testID="snippet" numberOfLines={1} className="pl-1.5 text-left text-sm text-white/80">
+        <Text testID="snippet" numberOfLines={2} className="pl-1.5 text-left text-sm text-white/80">
           <Marked runs={snippet} />
+        </Text>
+      )}
+      {marks.lacking.length > 0 && (
+        <Text testID="lacking" className="pl-1.5 text-left text-xs font-semibold text-dim">
+          Missing: <Text className="line-through">{marks.lacking.join(", ")}</Text>
         </Text>
       )}
     </Touch>

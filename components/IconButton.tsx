@@ -5,12 +5,19 @@ import Touch from "./Touch";
 interface Props extends ComponentProps<typeof Glyph> {
   label: string;
   onPress: () => void;
+  repeatable?: boolean;
   testID?: string;
 }
 
-export default function IconButton({ label, onPress, testID, ...glyph }: Props) {
+export default function IconButton({ label, onPress, repeatable, testID, ...glyph }: Props) {
   return (
-    <Touch aria-label={label} onPress={onPress} testID={testID} className="items-center justify-center rounded-full">
+    <Touch
+      aria-label={label}
+      onPress={onPress}
+      repeatable={repeatable}
+      testID={testID}
+      className="items-center justify-center rounded-full"
+    >
       <Glyph {...glyph} />
     </Touch>
   );

@@ -1,15 +1,19 @@
 import { Text } from "react-native";
-import type { Run } from "@/search/highlight";
+import type { Run } from "@/search/present/highlight";
 
-/** Text with its matches highlighted. It goes inside a Text, whose style it takes. */
-export default function Marked({ runs }: { runs: Run[] }) {
+/** Text with its matches highlighted, and the `current` one set apart. It goes inside a Text, whose style it takes. */
+export default function Marked({ runs, current }: { runs: Run[]; current?: number }) {
   return runs.map(({ text, match }, at) =>
-    match ? (
-      <Text key={at} testID="match" className="rounded bg-accent text-black">
+    match === undefined ? (
+      text
+    ) : (
+      <Text
+        key={at}
+        testID="match"
+        className={`rounded text-black ${match === current ? "bg-gold underline" : "bg-accent"}`}
+      >
         {text}
       </Text>
-    ) : (
-      text
     ),
   );
 }

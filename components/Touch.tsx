@@ -6,15 +6,15 @@ import { pressOnSpace } from "@/utils/spaceKey";
 export interface TouchProps extends Omit<PressableProps, "onPress" | "role"> {
   onPress: () => void;
   role?: "button" | "checkbox" | "radio" | "tab" | "switch";
+  /** It stays where it is, so a second tap on it is meant for it. A toggle always does. */
+  repeatable?: boolean;
 }
 
 /** Everything that can be tapped: thumb-sized, dimmed while pressed, and with a tick when it makes a selection. */
-export default function Touch({ onPress, role = "button", className = "", ...props }: TouchProps) {
+export default function Touch({ onPress, role = "button", repeatable, className = "", ...props }: TouchProps) {
   const selects = role !== "button";
-  const toggles = role === "checkbox" || role === "switch";
   const press = (event?: GestureResponderEvent): void => {
-    // A toggle stays where it is, so a second tap on it is meant for it.
-    if (!toggles) recordTap(event);
+    if (!repeatable && role !== "checkbox" && role !== "switch") recordTap(event);
     if (selects) haptics.tick();
     onPress();
   };

@@ -46,7 +46,7 @@ export function removeRecent(recent: rules.RecentFilter): void {
 export function startSearch(filter: Partial<Filter>): void {
   noteLeft();
   changeFilter({ ...NO_FILTER, ...filter });
-  useSearch.setState({ sort: "newest" });
+  useSearch.setState({ sort: "best" });
 }
 
 /** For Clear all history: no later step may bring back a filter from before it. */

@@ -11,9 +11,9 @@ interface SearchState {
   sort: Sort;
 }
 
-export const useSearch = create<SearchState>(() => ({ typed: "", filter: NO_FILTER, sort: "newest" }));
+export const useSearch = create<SearchState>(() => ({ typed: "", filter: NO_FILTER, sort: "best" }));
 
-const catchUpSoon = debounce(() => changeFilter({}), DEBOUNCE_MS);
+const catchUpSoon = debounce(commitKeyword, DEBOUNCE_MS);
 
 /** Acts at once, taking along whatever has been typed so far. */
 export function changeFilter(patch: Partial<Filter>): void {
@@ -32,7 +32,12 @@ export function typeKeyword(typed: string): void {
   catchUpSoon();
 }
 
-export function changeSort(sort: Sort): void {
+/** Searches for what has been typed, without waiting for the pause. */
+export function commitKeyword(): void {
   changeFilter({});
+}
+
+export function changeSort(sort: Sort): void {
+  commitKeyword();
   useSearch.setState({ sort });
 }

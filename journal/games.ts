@@ -64,3 +64,15 @@ export function latestGames(entries: Entry[]): Game[] {
     a.loggedAt > b.loggedAt ? -1 : a.loggedAt < b.loggedAt ? 1 : 0,
   );
 }
+
+/** The entries just before and just after one, among those of its game. */
+export function neighboursInGame(entries: Entry[], entry: Entry): { before?: Entry; after?: Entry } {
+  const key = gameKey(entry.game);
+  const at = entries.indexOf(entry);
+  const nearest = (step: number): Entry | undefined => {
+    let other = at + step;
+    while (entries[other] && gameKey(entries[other].game) !== key) other += step;
+    return entries[other];
+  };
+  return at < 0 ? {} : { before: nearest(1), after: nearest(-1) };
+}

@@ -9,7 +9,8 @@ import { gameKey } from "@/journal/games";
 export const PERIODS = ["today", "last7", "last30", "thisYear"] as const;
 export type Period = (typeof PERIODS)[number];
 
-export const SORTS = ["newest", "oldest", "longest"] as const;
+/** Without a keyword every entry is as good a match as any other, so the best is the newest. */
+export const SORTS = ["best", "newest", "oldest", "longest"] as const;
 export type Sort = (typeof SORTS)[number];
 
 export const filterSchema = z.object({

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { filterSchema, groupsKey, isEmptyFilter, type Filter } from "./filter";
-import { fold } from "./fold";
+import { keywordKey } from "./parse";
+import { fold } from "./text/fold";
 
 const KEPT = 5;
 /** A keyword that is deleted down to this length is on its way out, and is not a search. */
@@ -28,7 +29,7 @@ const tidy = (keyword: string): string => keyword.trim().replace(/\s+/g, " ");
 
 /** Equal for filters that differ only in case, spacing and chip order. */
 export function recentKey(filter: Filter): string {
-  return groupsKey(filter) + tidy(filter.keyword).toLowerCase().replace(/[“”]/g, '"');
+  return groupsKey(filter) + keywordKey(filter.keyword);
 }
 
 function without(list: RecentFilter[], filter: Filter): RecentFilter[] {
@@ -51,7 +52,7 @@ function growsInto(shorter: string, longer: string): boolean {
 }
 
 /** Folded and decomposed, so that a Hangul syllable or a kana still being composed counts as its own start. */
-const keystrokes = ({ keyword }: Filter): string => fold(keyword).trim().normalize("NFD");
+const keystrokes = ({ keyword }: Filter): string => tidy(fold(keyword)).normalize("NFD");
 
 /** Notes that `filter` is on screen. It takes the slot of the search that it refines, or a new one. */
 export function afterShowing(

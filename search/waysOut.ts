@@ -1,97 +1,61 @@
-import { distance } from "fastest-levenshtein";
-import type { Catalog } from "./catalog";
-import { activeGroups, isEmptyFilter, NO_FILTER, type Filter, type Group } from "./filter";
-import { fold } from "./fold";
-import { withoutEdgePunctuation } from "./lexicon";
-import { recentKey } from "./recents";
-import { runSearch } from "./results";
+import { foundWords } from "./close/foundWords";
+import { activeGroups, GROUPS, NO_FILTER, type Filter, type Group } from "./filter";
+import type { Doc, SearchIndex } from "./indexing/searchIndex";
+import { narrow } from "./narrow";
+import { keywordKey } from "./parse";
+import { passing } from "./search";
+import { isFiller } from "./text/fillers";
+import type { TextSearch } from "./textSearch";
 
-const MOST_SPELLINGS = 3;
-/** Past this many words a keyword is pasted text, not a guess worth mending word by word. */
-const MOST_WORDS = 12;
+const MOST_LOOSENINGS = 3;
+/** How many of the best close matches each lend their words to a new keyword, within the filters and beyond them. */
+const MOST_REWORDINGS = 2;
 
-type Change =
-  | { kind: "spelling" }
-  | { kind: "group"; group: Group }
-  | { kind: "allGroups" }
-  | { kind: "word"; word: string }
-  | { kind: "closest" }
-  | { kind: "keyword" };
-
-/** A filter one step away from a fruitless one, and how many entries it finds. */
-export type WayOut = Change & { filter: Filter; count: number };
-
-const sortedLetters = (word: string): string => [...word].sort().join("");
-
-/** The player's own words that are one slip away from `typed`, or two for a long word. Nearest first. */
-function nearSpellings({ lexicon }: Catalog, typed: string): string[] {
-  const word = fold(typed);
-  const allowed = word.length < 3 ? 0 : word.length < 6 ? 1 : 2;
-  const near: { spelling: string; slips: number }[] = [];
-  lexicon.spellings.forEach((spelling, known) => {
-    if (Math.abs(known.length - word.length) > allowed) return;
-    let slips = distance(word, known);
-    // Two letters swapped are one slip.
-    if (slips === 2 && sortedLetters(word) === sortedLetters(known)) slips = 1;
-    if (slips > 0 && slips <= allowed) near.push({ spelling, slips });
-  });
-  return near.sort((a, b) => a.slips - b.slips).map(({ spelling }) => spelling);
+/** A search near a fruitless one, and how many entries it finds. */
+export interface WayOut {
+  filter: Filter;
+  /** The groups that it does without. */
+  dropped: Group[];
+  count: number;
 }
 
-/** As many of the words as find something together, bare of punctuation. The rarest are kept first. */
-function closestKeyword(words: string[], countOf: (keyword: string) => number): string {
-  const bare = [...new Set(words.map(withoutEdgePunctuation))].filter(Boolean);
-  const rarestFirst = bare
-    .map((word) => ({ word, count: countOf(word) }))
-    .filter(({ count }) => count > 0)
-    .sort((a, b) => a.count - b.count);
-  const kept: string[] = [];
-  for (const { word } of rarestFirst) if (countOf([...kept, word].join(" ")) > 0) kept.push(word);
-  return bare.filter((word) => kept.includes(word)).join(" ");
-}
-
-export function waysOut(catalog: Catalog, filter: Filter, now: number): WayOut[] {
-  const countOf = (tried: Filter): number => runSearch(catalog, tried, "newest", now).count;
-  const attempt = (change: Change, patch: Partial<Filter>): WayOut[] => {
-    const tried = { ...filter, ...patch };
-    const count = isEmptyFilter(tried) && change.kind !== "group" ? 0 : countOf(tried);
-    return count > 0 ? [{ ...change, filter: tried, count }] : [];
-  };
-
-  // Words stand at the even places, with the spaces and quotes between them at the odd ones.
-  const pieces = filter.keyword.trim().split(/([\s"“”]+)/);
-  const words = [...new Set(pieces.filter((piece, at) => at % 2 === 0 && piece !== ""))];
-  const rewritten = (swap: (piece: string) => string): string => pieces.map(swap).join("").replace(/\s+/g, " ").trim();
-  const mendable = words.length <= MOST_WORDS ? words : [];
-
-  // The first unknown word tries several spellings while any others take their nearest.
-  const unknown = mendable.filter((word) => countOf({ ...NO_FILTER, keyword: word }) === 0);
-  const spellings = unknown.map((word) => nearSpellings(catalog, word));
-  const respelled = (spellings[0] ?? [])
-    .slice(0, 4 * MOST_SPELLINGS)
-    .flatMap((spelling) => {
-      const keyword = rewritten((piece) =>
-        piece === unknown[0] ? spelling : (spellings[unknown.indexOf(piece)]?.[0] ?? piece),
-      );
-      return attempt({ kind: "spelling" }, { keyword });
+/** The ways to let some of these documents in by dropping groups, none of which could be spared. The fewest come first. */
+function loosenings(index: SearchIndex, docs: Doc[], filter: Filter, now: number): WayOut[] {
+  const failing = activeGroups(filter).length === 0 ? [docs.length] : narrow(index, docs, filter, now).failing;
+  const sets = failing.flatMap((count, set) => (count > 0 ? [set] : []));
+  return sets
+    .filter((set) => sets.every((other) => other === set || (other & set) !== other))
+    .map((set) => {
+      const dropped = GROUPS.filter((_, bit) => set & (1 << bit));
+      const emptied = Object.fromEntries(dropped.map((group) => [group, NO_FILTER[group]]));
+      return { filter: { ...filter, ...emptied }, dropped, count: failing[set] };
     })
-    .slice(0, MOST_SPELLINGS);
+    .sort((a, b) => a.dropped.length - b.dropped.length || b.count - a.count);
+}
 
-  const groups = activeGroups(filter);
-  const loosened = groups.flatMap((group) => attempt({ kind: "group", group }, { [group]: NO_FILTER[group] }));
-  const closest = closestKeyword(mendable, (keyword) => countOf({ ...filter, keyword }));
-  const ways = [
-    ...respelled,
-    ...loosened,
-    ...(loosened.length === 0 && groups.length > 1
-      ? attempt({ kind: "allGroups" }, { ...NO_FILTER, keyword: filter.keyword })
-      : []),
-    ...(words.length > 1 ? mendable : []).flatMap((word) =>
-      attempt({ kind: "word", word }, { keyword: rewritten((piece) => (piece === word ? "" : piece)) }),
-    ),
-    ...(closest === "" ? [] : attempt({ kind: "closest" }, { keyword: closest })),
-    ...(words.length > 0 ? attempt({ kind: "keyword" }, { keyword: "" }) : []),
+/** The keyword as the best close matches have it: respelled, and without the words that they lack. */
+function rewordings(index: SearchIndex, text: TextSearch<Doc>, filter: Filter, now: number): string[] {
+  const { terms, hits, candidates } = text.close;
+  const pools = new Set([passing(index, candidates, filter, now), candidates]);
+  const keywords = [...pools]
+    .flatMap((pool) => text.rankClose(pool).slice(0, MOST_REWORDINGS))
+    .map(({ slot }) => foundWords(text.corpus.text, terms, hits, slot))
+    .filter((words) => !words.every(isFiller))
+    .map((words) => [...new Set(words)].join(" "));
+  return [...new Set(keywords)].filter((keyword) => keyword !== keywordKey(filter.keyword));
+}
+
+/** What to offer when a search finds nothing. Its work is bounded: one more search for each of four rewordings at most. */
+export function waysOut(index: SearchIndex, text: TextSearch<Doc> | null, filter: Filter, now: number): WayOut[] {
+  const asTyped = loosenings(index, text?.matches.docs ?? index.docs, filter, now).slice(0, MOST_LOOSENINGS);
+  if (!text) return asTyped;
+  const reworded = rewordings(index, text, filter, now).flatMap((keyword) =>
+    loosenings(index, text.retyped(keyword).matches.docs, { ...filter, keyword }, now).slice(0, 1),
+  );
+  const count = activeGroups(filter).length > 0 ? passing(index, index.docs, filter, now).length : 0;
+  return [
+    ...asTyped,
+    ...reworded.filter(({ dropped }) => dropped.length === 0 || asTyped.length === 0),
+    ...(count > 0 ? [{ filter: { ...filter, keyword: "" }, dropped: [], count }] : []),
   ];
-  const keys = ways.map((way) => recentKey(way.filter));
-  return ways.filter((_, at) => keys.indexOf(keys[at]) === at);
 }

@@ -1,4 +1,5 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { Marker } from "@/search/present/marker";
 
 export type TabParams = {
   Home: undefined;
@@ -11,7 +12,7 @@ export type TabParams = {
 
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams>;
-  Detail: { id: string; keyword?: string };
+  Detail: { id: string; marker?: Marker };
   Editor: { id: string | null };
   Settings: undefined;
 };

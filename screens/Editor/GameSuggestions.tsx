@@ -10,7 +10,7 @@ const MOST = 6;
 
 const gamesNow = (): Game[] => latestGames(useStored.getState().entries);
 
-/** The games logged most recently, narrowed by what is typed. */
+/** The games logged most recently, narrowed by what is typed, however loosely. */
 export default function GameSuggestions({ typed, onPick }: { typed: string; onPick: (name: string) => void }) {
   // As of opening, so that an auto-saved half of a name is not offered back.
   const [games] = useState(gamesNow);

@@ -6,7 +6,7 @@ import Glyph from "@/components/Glyph";
 import IconButton from "@/components/IconButton";
 import TextBox from "@/components/TextBox";
 import { changeFilter, typeKeyword, useSearch } from "@/hooks/useSearch";
-import { KEYWORD_LIMIT } from "@/search/keyword";
+import { KEYWORD_LIMIT } from "@/search/parse";
 
 /** The only part of the screen that renders on a keystroke. */
 export default function KeywordField({ onSubmit }: { onSubmit: () => void }) {

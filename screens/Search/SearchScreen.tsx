@@ -3,38 +3,39 @@ import FirstEntryPrompt from "@/components/FirstEntryPrompt";
 import Page from "@/components/Page";
 import PageScroll from "@/components/PageScroll";
 import Touch from "@/components/Touch";
-import { canAnswer, useCatalog } from "@/hooks/useCatalog";
 import { noteUsed } from "@/hooks/useRecents";
-import { changeFilter, useSearch } from "@/hooks/useSearch";
+import { changeFilter, commitKeyword, useSearch } from "@/hooks/useSearch";
 import { ENTRY_TYPES, STATUSES } from "@/journal/entry";
 import { isEmptyFilter, NO_FILTER } from "@/search/filter";
-import { runSearch } from "@/search/results";
+import { resultsOf, searchText } from "@/search/search";
 import CountChips from "./CountChips";
 import KeywordField from "./KeywordField";
-import NoResults from "./NoResults";
 import RecentFilters from "./RecentFilters";
 import ResultList from "./ResultList";
 import SheetFilters from "./SheetFilters";
 import SortButton from "./SortButton";
 import Summary from "./Summary";
-import { useResults, type Query } from "./useResults";
+import { useResults, type Answered } from "./useResults";
 
-function submit({ catalog, today }: Query): void {
-  changeFilter({});
+function submit(search: Answered | null): void {
+  commitKeyword();
   const { filter } = useSearch.getState();
-  if (canAnswer(useCatalog.getState().stage, filter.keyword))
-    noteUsed(filter, runSearch(catalog, filter, "newest", today).count > 0);
+  if (!search?.index.corpus) return;
+  const { index, today } = search;
+  noteUsed(filter, resultsOf(index, searchText(index, filter.keyword), filter, "best", today).count > 0);
 }
 
 export default function SearchScreen() {
-  const query = useResults();
-  const { filter, sort, results } = query;
+  const search = useResults();
+  const results = search?.results ?? null;
+  const filter = useSearch((state) => state.filter);
+  const sort = useSearch((state) => state.sort);
   const unfiltered = isEmptyFilter(filter);
 
   return (
     <Page
       title="Search"
-      left={<SortButton sort={sort} />}
+      left={<SortButton sort={sort} hasKeyword={filter.keyword.trim() !== ""} />}
       right={
         !unfiltered && (
           <Touch aria-label="Reset search" onPress={() => changeFilter(NO_FILTER)} className="justify-center px-2">
@@ -44,7 +45,7 @@ export default function SearchScreen() {
       }
     >
       <View className="gap-1.5 px-4 pt-2">
-        <KeywordField onSubmit={() => submit(query)} />
+        <KeywordField onSubmit={() => submit(search)} />
         <RecentFilters />
         <CountChips
           group="type"
@@ -60,17 +61,16 @@ export default function SearchScreen() {
           countOf={results?.counts.status}
           onChange={(statuses) => changeFilter({ statuses })}
         />
-        <SheetFilters query={query} />
+        <SheetFilters search={search} />
         <Summary results={results} />
       </View>
-      {results && results.count > 0 && <ResultList query={query} results={results} />}
-      {results?.count === 0 &&
-        (unfiltered ? (
+      {search &&
+        (unfiltered && search.results.count === 0 ? (
           <PageScroll>
             <FirstEntryPrompt />
           </PageScroll>
         ) : (
-          <NoResults query={query} />
+          <ResultList search={search} />
         ))}
     </Page>
   );

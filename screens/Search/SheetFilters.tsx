@@ -3,34 +3,39 @@ import { useState } from "react";
 import { Keyboard } from "react-native";
 import Chip from "@/components/Chip";
 import ChipRow from "@/components/ChipRow";
-import { changeFilter } from "@/hooks/useSearch";
+import { useEntries } from "@/hooks/useOnScreen";
+import { changeFilter, commitKeyword, useSearch } from "@/hooks/useSearch";
 import { gamesOf, shownName } from "@/journal/games";
 import { NO_FILTER, toggled } from "@/search/filter";
 import { capitalized } from "@/utils/text";
 import { groupLabel } from "./labels";
 import NameSheet from "./NameSheet";
-import type { Query } from "./useResults";
+import Suggestions from "./Suggestions";
+import type { Answered } from "./useResults";
 import WhenSheet from "./WhenSheet";
 
 const GROUPS = ["game", "tags", "when"] as const;
 type SheetGroup = (typeof GROUPS)[number];
 
 /** The three filters that open a sheet. Each chip shows its choice, and a × once it has one. */
-export default function SheetFilters({ query }: { query: Query }) {
-  const { catalog, filter, results } = query;
+export default function SheetFilters({ search }: { search: Answered | null }) {
+  const filter = useSearch((state) => state.filter);
+  const results = search?.results;
+  const entries = useEntries();
   const [open, setOpen] = useState<SheetGroup | null>(null);
   const close = (): void => setOpen(null);
   const show = (group: SheetGroup): void => {
     Keyboard.dismiss();
-    changeFilter({});
+    commitKeyword();
     setOpen(group);
   };
-  const games = gamesOf(catalog.entries);
+  const games = gamesOf(entries);
   const game = filter.game === null ? null : shownName(games, filter.game);
 
   return (
     <>
       <ChipRow label="More filters">
+        {search && <Suggestions search={search} />}
         {GROUPS.map((group) => {
           const choice = groupLabel({ ...filter, game }, group);
           const name = capitalized(group);
@@ -69,14 +74,14 @@ export default function SheetFilters({ query }: { query: Query }) {
           title="Tags"
           kind="tags"
           role="checkbox"
-          names={catalog.entries.flatMap(({ tags }) => tags)}
+          names={entries.flatMap(({ tags }) => tags)}
           chosen={filter.tags}
           countOf={results.counts.tag}
           onPick={(tag) => changeFilter({ tags: toggled(filter.tags, tag) })}
           onClose={close}
         />
       )}
-      {results && open === "when" && <WhenSheet query={query} onClose={close} />}
+      {search && open === "when" && <WhenSheet search={search} onClose={close} />}
     </>
   );
 }

@@ -9,33 +9,37 @@ import { SORTS, type Sort } from "@/search/filter";
 import { capitalized } from "@/utils/text";
 import OptionRow from "./OptionRow";
 
-export default function SortButton({ sort }: { sort: Sort }) {
+const nameOf = (sort: Sort): string => (sort === "best" ? "Best match" : capitalized(sort));
+
+export default function SortButton({ sort: chosen, hasKeyword }: { sort: Sort; hasKeyword: boolean }) {
+  const sort = chosen === "best" && !hasKeyword ? "newest" : chosen;
   const [open, setOpen] = useState(false);
   const pick = (option: Sort): void => {
-    changeSort(option);
+    // Without a keyword, Newest is the default, which a later keyword turns into Best match.
+    changeSort(option === "newest" && !hasKeyword ? "best" : option);
     setOpen(false);
   };
   return (
     <>
       <Touch
         testID="search-sort"
-        aria-label={`Sort: ${capitalized(sort)}`}
+        aria-label={`Sort: ${nameOf(sort)}`}
         onPress={() => setOpen(true)}
         className="flex-row items-center gap-1 pl-2"
       >
         <Glyph icon={ArrowUpDown} color="accent" size={16} />
         <Text maxFontSizeMultiplier={1.3} className="text-sm font-bold text-accent">
-          {capitalized(sort)}
+          {nameOf(sort)}
         </Text>
       </Touch>
       {open && (
         <Sheet title="Sort" onClose={() => setOpen(false)}>
           <View role="radiogroup" aria-label="Sort" className="px-4 pb-2">
-            {SORTS.map((option) => (
+            {SORTS.filter((option) => hasKeyword || option !== "best").map((option) => (
               <OptionRow
                 key={option}
                 role="radio"
-                name={capitalized(option)}
+                name={nameOf(option)}
                 checked={option === sort}
                 onPress={() => pick(option)}
               />

@@ -1,6 +1,6 @@
 import { Text } from "react-native";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
-import type { Results } from "@/search/results";
+import type { Results } from "@/search/search";
 import { entryCount, playTime } from "@/utils/text";
 
 export default function Summary({ results }: { results: Results | null }) {

@@ -10,19 +10,19 @@ import Sheet from "@/components/Sheet";
 import { changeFilter } from "@/hooks/useSearch";
 import { shiftDay } from "@/journal/days";
 import { PERIODS, type When } from "@/search/filter";
-import { runSearch } from "@/search/results";
+import { resultsOf } from "@/search/search";
 import { capitalized, entryCount } from "@/utils/text";
 import { whenLabel } from "./labels";
 import OptionRow from "./OptionRow";
-import type { Query } from "./useResults";
+import type { Answered } from "./useResults";
 
 const ENDS = ["from", "to"] as const;
 
 export default function WhenSheet({
-  query: { catalog, filter, today, results },
+  search: { index, text, filter, today, results },
   onClose,
 }: {
-  query: Query;
+  search: Answered;
   onClose: () => void;
 }) {
   const { when } = filter;
@@ -58,7 +58,7 @@ export default function WhenSheet({
               key={period}
               role="radio"
               name={whenLabel(period)}
-              count={results?.counts.period(period)}
+              count={results.counts.period(period)}
               checked={when === period}
               onPress={() => pick(when === period ? null : period)}
             />
@@ -81,7 +81,7 @@ export default function WhenSheet({
           <ActionButton
             label={
               range
-                ? `Use this range · ${entryCount(runSearch(catalog, { ...filter, when: range }, "newest", today).count)}`
+                ? `Use this range · ${entryCount(resultsOf(index, text, { ...filter, when: range }, "newest", today).count)}`
                 : "Fill in both days"
             }
             disabled={!range}

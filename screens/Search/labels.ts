@@ -29,18 +29,8 @@ export function filterLabel(filter: Filter): string {
     .join(" · ");
 }
 
-export function wayOutLabel(way: WayOut, fruitless: Filter): string {
-  switch (way.kind) {
-    case "spelling":
-    case "closest":
-      return `Search for “${way.filter.keyword}”`;
-    case "group":
-      return `Without ${groupLabel(fruitless, way.group)}`;
-    case "allGroups":
-      return "The keyword alone";
-    case "word":
-      return `Without “${way.word}”`;
-    case "keyword":
-      return "Without the keyword";
-  }
+export function wayOutLabel({ filter: { keyword }, dropped }: WayOut, fruitless: Filter): string {
+  const without = dropped.map((group) => groupLabel(fruitless, group)).join(" and ");
+  if (keyword === fruitless.keyword) return `Without ${without}`;
+  return keyword === "" ? "Without the keyword" : `Search for “${keyword}”${without && ` without ${without}`}`;
 }

@@ -5,7 +5,6 @@ import Notice from "@/components/Notice";
 import Sheet from "@/components/Sheet";
 import TextBox from "@/components/TextBox";
 import Touch from "@/components/Touch";
-import { prepareSearch } from "@/hooks/useCatalog";
 import { forgetSearch } from "@/hooks/useRecents";
 import { eraseHistory } from "@/hooks/useStored";
 import { backupFiles } from "@/services/backupFiles";
@@ -20,7 +19,6 @@ async function clearEverything(): Promise<void> {
   forgetSearch();
   backupFiles.removeLeftovers();
   await eraseHistory();
-  prepareSearch();
   haptics.outcome("Warning");
 }
 

@@ -1,6 +1,5 @@
 import { isRunningInExpoGo } from "expo";
 import { Platform } from "react-native";
-import { prepareSearch } from "@/hooks/useCatalog";
 import { ask } from "@/hooks/useQuestion";
 import { changeStored, useStored } from "@/hooks/useStored";
 import { BackupError, checkBackupSize, readBackup, type Backup } from "@/journal/backup";
@@ -116,7 +115,5 @@ export async function importBackup(
   } catch (error) {
     const limit = Platform.OS === "android" && isRunningInExpoGo() ? EXPO_GO_LIMIT : "";
     return { tone: "problem", ...explainSaveFailure(error, `Nothing was imported.${limit}`) };
-  } finally {
-    setTimeout(prepareSearch, 0);
   }
 }

@@ -4,7 +4,7 @@ import { AccessibilityInfo, Platform } from "react-native";
 import * as library from "@/journal/library";
 import * as stats from "@/journal/stats";
 import * as timeline from "@/journal/timeline";
-import * as results from "@/search/results";
+import * as results from "@/search/narrow";
 import { PALETTES } from "@/utils/theme";
 import { makeJournal } from "../support/makeJournal.mjs";
 import { launch, log, NOW, tap, type, wait } from "../support/phone";
@@ -18,7 +18,7 @@ function mockWatched(path, name) {
 jest.mock("@/journal/library", () => mockWatched("@/journal/library", "libraryOf"));
 jest.mock("@/journal/stats", () => mockWatched("@/journal/stats", "statsOf"));
 jest.mock("@/journal/timeline", () => mockWatched("@/journal/timeline", "withHeaders"));
-jest.mock("@/search/results", () => mockWatched("@/search/results", "narrow"));
+jest.mock("@/search/narrow", () => mockWatched("@/search/narrow", "narrow"));
 
 const entries = [
   anEntry({ at: NOW, tags: ["boss"], notes: "A dagger" }),

@@ -3,11 +3,9 @@ import { latestGames } from "@/journal/games";
 import { libraryOf } from "@/journal/library";
 import { newestFirst } from "@/journal/order";
 import { completionPercent, statsOf } from "@/journal/stats";
-import { NO_FILTER } from "@/search/filter";
-import { runSearch } from "@/search/results";
 import { entries } from "../support/arbitraries";
-import { catalogOf } from "../support/catalogOf";
 import { anEntry } from "../support/samples.mjs";
+import { indexOf, search } from "../support/search";
 
 const NOW = Date.parse("2026-07-14T12:00:00Z");
 const journal = (...list) => list.map(anEntry).sort(newestFirst);
@@ -60,9 +58,9 @@ test("names sort as people read them", () => {
 test("a game's total is the summary of a search for that game", () =>
   fc.assert(
     fc.property(entries(), (list) => {
-      const catalog = catalogOf(list);
+      const index = indexOf(list);
       for (const { name, totalMin } of libraryOf(list, NOW, "time")) {
-        expect(runSearch(catalog, { ...NO_FILTER, game: name }, "newest", NOW).playedMin).toBe(totalMin);
+        expect(search(index, { game: name }).playedMin).toBe(totalMin);
       }
     }),
   ));

@@ -1,6 +1,7 @@
 import * as fc from "fast-check";
 import { ENTRY_TYPES, entrySchema, STATUSES } from "@/journal/entry";
 import { newestFirst } from "@/journal/order";
+import { PERIODS } from "@/search/filter";
 
 /** Few enough pieces that texts often match, and awkward enough to reach every folding rule. */
 const PIECES = [
@@ -36,3 +37,50 @@ export function entries(fields = {}, maxLength = 12) {
     .uniqueArray(entry, { maxLength, size: "max", selector: ({ id }) => id })
     .map((list) => list.flatMap((one) => entrySchema.safeParse(one).data ?? []).sort(newestFirst));
 }
+
+/** A keyword made of pieces of one of the entries, in any order, some of them quoted or with a slip. */
+export function keywordFrom(list, { slips = false } = {}) {
+  if (list.length === 0) return awkwardText(4);
+  const piece = fc.record({
+    field: fc.nat(),
+    start: fc.nat(),
+    length: fc.integer({ min: 1, max: 9 }),
+    form: fc.constantFrom("plain", "plain", "plain", "upper", "closed", "open", ...(slips ? ["slip", "slip"] : [])),
+  });
+  return fc.tuple(fc.constantFrom(...list), fc.array(piece, { minLength: 1, maxLength: 3 })).map(([entry, pieces]) => {
+    const fields = [entry.title, entry.game, entry.notes, ...entry.tags.map((tag) => `#${tag}`)].filter(Boolean);
+    const typed = pieces.map(({ field, start, length, form }) => {
+      const characters = [...fields[field % fields.length]];
+      const text = characters.splice(start % characters.length, length).join("");
+      const forms = {
+        upper: text.toUpperCase(),
+        closed: `"${text}"`,
+        open: `“${text}`,
+        slip: text.replace(/(\w\w)\w/, "$1x"),
+      };
+      return forms[form] ?? text;
+    });
+    return typed.join(" ");
+  });
+}
+
+const often = (usual, other) => fc.oneof({ arbitrary: fc.constant(usual), weight: 2 }, other);
+export const GAMES = ["HADES", "Hades II", "dragon's keep", "Gone"];
+export const TAGS = ["boss", "run", "__proto__", "gone"];
+
+/** Every group of a filter, mostly left empty. */
+export const groups = fc.record({
+  types: often([], fc.subarray([...ENTRY_TYPES])),
+  statuses: often([], fc.subarray([...STATUSES])),
+  game: often(null, fc.constantFrom(...GAMES)),
+  tags: often([], fc.subarray(TAGS)),
+  when: often(null, fc.constantFrom(...PERIODS, { from: "2025-12-01", to: "2026-03-01" })),
+});
+
+/** A journal with a filter whose keyword, if it has one, is drawn from it. */
+export const searches = (options) =>
+  entries({}, 30).chain((list) =>
+    fc
+      .tuple(groups, fc.oneof({ arbitrary: keywordFrom(list, options), weight: 4 }, awkwardText(3)))
+      .map(([chosen, keyword]) => ({ list, filter: { ...chosen, keyword } })),
+  );

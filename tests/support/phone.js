@@ -2,10 +2,10 @@ import { act, cleanup, fireEvent, render, screen } from "@testing-library/react-
 import { getCalendars } from "expo-localization";
 import { Alert, AppState, BackHandler, Platform } from "react-native";
 import App from "@/app/App";
-import { useCatalog } from "@/hooks/useCatalog";
 import { useLastTap } from "@/hooks/useLastTap";
 import { useQuestion } from "@/hooks/useQuestion";
 import { useSearch } from "@/hooks/useSearch";
+import { useSearchIndex } from "@/hooks/useSearchIndex";
 import { useStored } from "@/hooks/useStored";
 import { newestFirst } from "@/journal/order";
 import { DEFAULT_SETTINGS } from "@/journal/settings";
@@ -47,7 +47,7 @@ export async function launch({ entries, settings, fault } = {}) {
   await cleanup();
   await wait();
   store.restart();
-  for (const memory of [useStored, useCatalog, useSearch, useQuestion, useLastTap])
+  for (const memory of [useStored, useSearchIndex, useSearch, useQuestion, useLastTap])
     memory.setState(memory.getInitialState(), true);
   await createStorage(device).save({
     entries: entries && [...entries].sort(newestFirst),

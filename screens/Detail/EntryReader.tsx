@@ -1,0 +1,116 @@
+import { useEffect, useRef, useState, type ReactNode } from "react";
+import { ScrollView, Text, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Badge from "@/components/Badge";
+import Marked from "@/components/Marked";
+import Touch from "@/components/Touch";
+import type { Entry } from "@/journal/entry";
+import { hashPrefix, hashtag } from "@/journal/tags";
+import type { Filter } from "@/search/filter";
+import { highlightsIn, runsIn } from "@/search/present/highlight";
+import type { Marker } from "@/search/present/marker";
+import { marksOf } from "@/search/present/marks";
+import { bestPassage } from "@/search/present/passage";
+import EntryFacts from "./EntryFacts";
+import MatchStepper from "./MatchStepper";
+import Notes from "./Notes";
+
+/** How far from the top the current match ends up, as a share of the view's height. */
+const READING_LINE = 0.35;
+
+interface Props {
+  entry: Entry;
+  /** The spelling of the game to show. */
+  game: string;
+  marker?: Marker;
+  onSearch: (filter: Partial<Filter>) => void;
+  /** What follows the entry, and what stands in the bar below it. */
+  footer: ReactNode;
+  action: ReactNode;
+}
+
+/** An entry, opened at the passage that answers the search. */
+export default function EntryReader({ entry, game, marker, onSearch, footer, action }: Props) {
+  const { bottom } = useSafeAreaInsets();
+  const marks = marksOf({ ...entry, game }, marker);
+  const stops = highlightsIn(entry.notes, marks.notes);
+  const opening = bestPassage(entry.notes, marks)?.anchors[0].start ?? 0;
+  const [chosen, setChosen] = useState<number | null>(null);
+  const current = Math.min(chosen ?? stops.findIndex(({ end }) => end > opening), stops.length - 1);
+
+  const scroll = useRef<ScrollView>(null);
+  const [height, setHeight] = useState(0);
+  const [target, setTarget] = useState(0);
+  const onlyTagsMatch = [marks.title, marks.game, marks.notes].flat().length === 0 && marks.tags.flat().length > 0;
+  useEffect(() => {
+    // What is in view from the start stays where it is, under its title.
+    const isInView = chosen === null && target < 0.8 * height;
+    if (height > 0 && !isInView)
+      scroll.current?.scrollTo({ y: Math.max(0, target - READING_LINE * height), animated: chosen !== null });
+  }, [target, height, chosen]);
+
+  return (
+    <>
+      <ScrollView
+        ref={scroll}
+        tabIndex={0}
+        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+        contentContainerClassName="gap-4 p-4"
+      >
+        <View className="-mb-2 flex-row gap-3">
+          <Badge type={entry.type} />
+          <View className="flex-1 items-start">
+            <Text selectable className="text-left text-2xl font-bold text-white">
+              <Marked runs={runsIn(entry.title, marks.title)} />
+            </Text>
+            <Touch
+              testID="search-game"
+              aria-label={`Search in ${game}`}
+              onPress={() => onSearch({ game })}
+              className="max-w-full pt-0.5"
+            >
+              <Text className="text-left text-lg font-semibold text-accent">
+                <Marked runs={runsIn(game, marks.game)} />
+              </Text>
+            </Touch>
+          </View>
+        </View>
+        {entry.notes !== "" && <Notes text={entry.notes} stops={stops} current={current} onPlaced={setTarget} />}
+        {entry.tags.length > 0 && (
+          <View
+            role="group"
+            aria-label="Tags"
+            onLayout={({ nativeEvent }) => onlyTagsMatch && setTarget(nativeEvent.layout.y)}
+            className="flex-row flex-wrap gap-2"
+          >
+            {entry.tags.map((tag, at) => (
+              <Touch
+                key={tag}
+                aria-label={`Search for ${hashtag(tag)}`}
+                onPress={() => onSearch({ tags: [tag] })}
+                className="max-w-full justify-center rounded-full bg-white/10 px-4"
+              >
+                <Text className="text-center text-sm font-bold text-white">
+                  <Marked
+                    runs={runsIn(hashtag(tag), marks.tags[at], {
+                      start: hashPrefix(tag).length,
+                      end: hashtag(tag).length,
+                    })}
+                  />
+                </Text>
+              </Touch>
+            ))}
+          </View>
+        )}
+        <EntryFacts entry={entry}>{footer}</EntryFacts>
+      </ScrollView>
+      <View
+        className="flex-row items-center gap-2 border-t-2 border-white/10 px-4 py-3"
+        style={{ marginBottom: bottom }}
+      >
+        {stops.length > 1 && <MatchStepper current={current} count={stops.length} onChange={setChosen} />}
+        {action}
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,141 @@
+import * as fc from "fast-check";
+import { narrowByName } from "@/search/names";
+import { searchText } from "@/search/search";
+import { suggestionsFor } from "@/search/suggestions";
+import { waysOut } from "@/search/waysOut";
+import CASES from "../fixtures/close-cases.json";
+import { searches } from "../support/arbitraries";
+import { passesFilters, referenceSearch } from "../support/referenceSearch";
+import { anEntry } from "../support/samples.mjs";
+import { aFilter, indexOf, rowsOf, search } from "../support/search";
+
+const NOW = Date.parse("2026-01-20T12:00:00Z");
+/** Newest first. */
+const journal = (...list) => list.map((fields, at) => anEntry({ title: "_", game: "_", at: NOW - at, ...fields }));
+const waysOf = (index, filter) => waysOut(index, searchText(index, filter.keyword), filter, NOW);
+
+const close = (keyword, first, ...newer) => ({ kind: "also", as: "close", keyword, first, newer });
+test.each([
+  ...CASES,
+  close("wolves", { notes: "A wolf howled" }),
+  close("knife", { notes: "Two knives" }),
+  close("kiliath", { notes: "Keyleth spoke" }),
+  close("filactery", { notes: "The phylactery" }),
+  close("malenai", { tags: ["malenia"] }),
+  close("chainmail", { notes: "A chain mail shirt" }, { notes: "A chain" }),
+  close(
+    "silver dragon zebra",
+    { notes: "A silver dragon" },
+    { notes: `A silver ring. ${"We walked on. ".repeat(40)}A dragon.` },
+  ),
+  close("vallaki guard", { notes: "Vallaki burned" }, { notes: "A guard" }, { notes: "One guard" }),
+  close("骑士 魔法", { notes: "黑暗骑士传" }),
+  close("gtav", { game: "Grand Theft Auto V" }, { game: "Grand Theft Auto IV" }),
+  close("dnd", { game: "Dungeons & Dragons" }),
+  close("lotr", { title: "The Lord of the Rings" }),
+  close("l4d2", { game: "Left 4 Dead 2" }),
+  close("civ5", { game: "Civilization V" }, { game: "Civilization VI" }),
+  close("half-life 2", { game: "HalfLife II" }),
+  close("fantasy 7", { game: "Final Fantasy VII" }, { game: "Final Fantasy VII Remake" }),
+])("$kind: $keyword", ({ keyword, as, first, newer = [] }) => {
+  const list = journal(...newer, first);
+  const results = search(indexOf(list), { keyword });
+  expect([rowsOf(results)[0], results.count > 0]).toEqual([list.at(-1), as === "match"]);
+});
+
+test("close matches change no count, pass every filter, and repeat no match", () => {
+  let withClose = 0;
+  fc.assert(
+    fc.property(searches({ slips: true }), ({ list, filter }) => {
+      const results = search(indexOf(list), filter, { now: NOW });
+      const found = results.closeMatches();
+      const { matches, ...totals } = referenceSearch(list, filter, NOW);
+      expect(results).toMatchObject(totals);
+      expect(found.filter((entry) => matches.includes(entry) || !passesFilters(entry, filter, NOW))).toEqual([]);
+      expect(new Set(found).size).toBe(found.length);
+      if (found.length > 0) withClose++;
+    }),
+    { numRuns: 400 },
+  );
+  expect(withClose).toBeGreaterThan(40);
+});
+
+test.each([
+  ["goblins", 0, true],
+  ["goblins", 1, false],
+  ["goblins fled", 4, true],
+  ["goblins fled", 5, false],
+])("%p with %i matches shows close matches unasked: %p", (keyword, matches, shown) => {
+  const list = journal(...Array(matches).fill({ notes: "The goblins fled" }), ...Array(60).fill({ notes: "A goblin" }));
+  const results = search(indexOf(list), { keyword });
+  expect(results.showsClose).toBe(shown);
+  expect(results.closeMatches()).toEqual(list.slice(matches, matches + 50));
+});
+
+test("filler words alone come close to nothing", () =>
+  expect(search(indexOf(journal({ notes: "That was it" })), { keyword: "what was that?" }).closeMatches()).toEqual([]));
+
+describe("ways out", () => {
+  const index = indexOf(
+    journal(
+      { title: "Baron's dagger!", game: "Hollow Depths", tags: ["speedrun"], notes: "That was their goblin" },
+      { type: "quest", title: "Malenia", game: "Pokémon" },
+    ),
+  );
+  const ways = (fields) =>
+    waysOf(index, aFilter(fields)).map(({ filter, dropped, count }) => [filter.keyword, ...dropped, count]);
+
+  test.each([
+    ["hollwo", "hollow"],
+    ["pokmeon", "pokémon"],
+    ["spedrun", "speedrun"],
+    ["daggre hollwo", "dagger hollow"],
+    ["goblin wizard", "goblin"],
+    ['"dagger baron"', "dagger baron"],
+    ["that dagger, the baron, some time last spring", "dagger baron"],
+  ])("%s offers %s", (keyword, reworded) => expect(ways({ keyword })).toEqual([[reworded, 1]]));
+
+  test.each(["zzzzzz", "thier", "that was zzzzzz"])("%s offers nothing", (keyword) =>
+    expect(ways({ keyword })).toEqual([]),
+  );
+
+  test("they get past one mistake, or two at once", () => {
+    expect(ways({ keyword: "goblin", types: ["quest"], statuses: ["completed"] })).toEqual([
+      ["goblin", "types", 1],
+      ["", 1],
+    ]);
+    expect(ways({ keyword: "malenai", types: ["milestone"] })).toEqual([["malenia", "types", 1]]);
+    expect(ways({ types: ["quest"], statuses: ["dropped"], game: "Gone" })).toEqual([["", "statuses", "game", 1]]);
+  });
+
+  test("each finds just as many entries as it says", () =>
+    fc.assert(
+      fc.property(searches({ slips: true }), ({ list, filter }) => {
+        fc.pre(referenceSearch(list, filter, NOW).count === 0);
+        for (const way of waysOf(indexOf(list), filter))
+          expect([referenceSearch(list, way.filter, NOW).count, way.count > 0]).toEqual([way.count, true]);
+      }),
+      { numRuns: 200 },
+    ));
+});
+
+test.each([
+  ["hades", ["Hades", "Hades II"]],
+  ["hades 2", ["Hades II"]],
+  ["POKEM", ["Pokémon"]],
+  ["pokmeon", ["Pokémon"]],
+  ["gta 5", ["Grand Theft Auto V"]],
+  ["mon", ["Monaco", "Pokémon"]],
+  ["zelda", []],
+])("a list of names narrows by the same rules: %s", (typed, found) => {
+  const names = ["Hades II", "Pokémon", "Hades", "Monaco", "Grand Theft Auto V"].map((name) => ({ name }));
+  expect(narrowByName(names, typed).map(({ name }) => name)).toEqual(found);
+});
+
+test("a game or tag that fits the keyword is offered in its place, with its exact count under the other filters", () => {
+  const game = "Grand Theft Auto V";
+  const index = indexOf(journal({ game }, { game, tags: ["raid"] }, { game, type: "quest" }, { game: "Braid" }));
+  const offered = (keyword) => suggestionsFor(index, aFilter({ keyword, types: ["session"] }), NOW);
+  expect(offered("gta 5")).toEqual([{ name: game, filter: aFilter({ game, types: ["session"] }), count: 2 }]);
+  expect(offered("rai")).toMatchObject([{ name: "#raid", count: 1 }]);
+});
