@@ -40,7 +40,8 @@ test("the best match comes first, with its words highlighted", async ({ app }) =
   await find(app, "baron dagger", ["Baron dagger found", "Ambush"]);
   await expect(app.id("match")).toHaveText(["Baron dagger", "Baron", "dagger"]);
   await expect(app.id("snippet")).toHaveCount(1);
-  await find(app, "“baron dag", ["Baron dagger found"]);
+  await app.id("search-keyword").fill("“baron dag");
+  await expect(app.id("search-count")).toHaveText("1 entry");
   await app.button("Clear keyword").click();
   await expect(app.rows()).toHaveCount(5);
   await expect(app.id("search-keyword")).toBeFocused();

@@ -41,8 +41,6 @@ export function resultsOf(
   now: number,
 ): Results {
   const { docs, playedMin, plannedMin, counts } = narrow(index, text?.matches.docs ?? index.docs, filter, now);
-  const terms = text?.query.terms ?? [];
-  const isOneWord = terms.length === 1 && terms[0].parts.length === 1;
   return {
     count: docs.length,
     playedMin,
@@ -51,6 +49,6 @@ export function resultsOf(
     matches: (limit) =>
       entriesOf(text && sort === "best" ? text.rankMatches(docs, limit) : sortDocs(docs, sort, limit)),
     closeMatches: () => (text ? entriesOf(text.rankClose(passing(index, text.close.candidates, filter, now))) : []),
-    showsClose: docs.length < (isOneWord ? 1 : FEW),
+    showsClose: docs.length === 0 || (docs.length < FEW && !text?.isOneWord(docs)),
   };
 }

@@ -1,11 +1,12 @@
 import { closeTermsOf, type CloseTerm } from "./close/closeTerms";
 import { rankClose } from "./close/rankClose";
 import { findHits, type Hits } from "./close/hits";
-import { findMatches, type Matches } from "./find";
+import { findMatches, fitOfGrade, type Matches } from "./find";
 import { docsIn, type Corpus, type Indexed } from "./indexing/corpus";
 import { Lookup } from "./lookup";
 import { parseKeyword, type Query } from "./parse";
 import { rankMatches } from "./rank";
+import { WHOLE_WORD } from "./text/tokenize";
 
 interface Close<Doc> {
   terms: CloseTerm[];
@@ -38,6 +39,14 @@ export class TextSearch<Doc extends Indexed> {
   /** The best `limit` of some of the matches. */
   rankMatches(docs: Doc[], limit: number): Doc[] {
     return rankMatches(this.corpus, this.lookup, this.query, { ...this.matches, docs }, limit);
+  }
+
+  /** Not so a keyword that stands for several words of a name, as cod does, unless these matches have it as a word. */
+  isOneWord(docs: Doc[]): boolean {
+    const { terms } = this.query;
+    if (terms.length !== 1 || terms[0].parts.length !== 1) return false;
+    if (docs.some(({ slot }) => fitOfGrade(this.matches.grades[0][slot]) === WHOLE_WORD)) return true;
+    return !this.corpus.text.names.find(terms[0].parts[0]).some(({ form }) => form.to - form.from > 2);
   }
 
   get close(): Close<Doc> {

@@ -60,7 +60,7 @@ export default function EntryReader({ entry, game, marker, onSearch, footer, act
         <View className="-mb-2 flex-row gap-3">
           <Badge type={entry.type} />
           <View className="flex-1 items-start">
-            <Text selectable className="text-left text-2xl font-bold text-white">
+            <Text selectable className="max-w-full text-left text-2xl font-bold text-white">
               <Marked runs={runsIn(entry.title, marks.title)} />
             </Text>
             <Touch

@@ -21,15 +21,24 @@ export default function NoMatches({ search }: { search: Answered }) {
   return (
     <View className="gap-1 pb-2">
       <Text className="px-1 text-base font-bold text-white">No matching entries</Text>
-      <ChipRow label="Ways out">
-        {ways.map((way) => {
-          const text = wayOutLabel(way, search.filter);
-          return (
-            <Chip key={text} testID="way-out" text={text} count={way.count} onPress={() => changeFilter(way.filter)} />
-          );
-        })}
+      <View className="flex-row items-center gap-1.5">
+        <ChipRow label="Ways out" inset>
+          {ways.map((way) => {
+            const label = wayOutLabel(way, search.filter);
+            return (
+              <Chip
+                key={label}
+                testID="way-out"
+                text={label.replace(/^Search for /, "")}
+                label={label}
+                count={way.count}
+                onPress={() => changeFilter(way.filter)}
+              />
+            );
+          })}
+        </ChipRow>
         <Chip active text="Clear filters" onPress={() => changeFilter(NO_FILTER)} />
-      </ChipRow>
+      </View>
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { letterBits } from "../text/tokenize";
 import { Dictionary } from "./dictionary";
 import { append } from "./multimap";
 
@@ -8,20 +9,21 @@ const LONGEST = 40;
 export class WordDictionary extends Dictionary {
   /** A word's first trigram starts with a space. */
   private readonly byTrigram = new Map<string, number[]>();
-  private readonly overlong: number[] = [];
+  private readonly overlong: { id: number; letters: number }[] = [];
 
   override add(word: string): number {
     const id = super.add(word);
     const padded = ` ${word}`;
-    if (word.length > LONGEST) this.overlong.push(id);
+    if (word.length > LONGEST) this.overlong.push({ id, letters: letterBits(word) });
     else for (let at = 3; at <= padded.length; at++) append(this.byTrigram, padded.slice(at - 3, at), id);
     return id;
   }
 
   override containing(substring: string): number[] {
     if (substring.length < 3) return super.containing(substring);
+    const wanted = letterBits(substring);
     return this.withRarestTrigram(substring)
-      .concat(this.overlong)
+      .concat(this.overlong.flatMap(({ id, letters }) => ((letters & wanted) === wanted ? [id] : [])))
       .filter((id) => this.texts[id].includes(substring));
   }
 

@@ -72,6 +72,14 @@ test.each([
   expect(results.closeMatches()).toEqual(list.slice(matches, matches + 50));
 });
 
+test.each([
+  ["Codename 47", true],
+  ["Fishing for cod", false],
+])("initials that also match %p show close matches unasked: %p", (title, shown) => {
+  const results = search(indexOf(journal({ title }, { game: "Call of Duty" })), { keyword: "cod" });
+  expect([results.count, results.showsClose]).toEqual([1, shown]);
+});
+
 test("filler words alone come close to nothing", () =>
   expect(search(indexOf(journal({ notes: "That was it" })), { keyword: "what was that?" }).closeMatches()).toEqual([]));
 
