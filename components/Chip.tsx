@@ -23,14 +23,15 @@ interface Props {
 
 export default function Chip({ text, label, count, active = false, icon, onPress, remove, testID }: Props) {
   const color = active ? "page" : "text";
-  const padding = remove ? "pl-4" : "px-4";
+  const padding = remove ? "pl-3" : "px-3";
   const name = (
-    <Text numberOfLines={1} className={`max-w-96 shrink text-sm font-bold ${active ? "text-black" : "text-white"}`}>
+    <Text numberOfLines={1} className={`max-w-72 shrink text-sm font-bold ${active ? "text-black" : "text-white"}`}>
       {text}
     </Text>
   );
   return (
-    <View className={`max-w-full flex-row items-center rounded-full ${active ? "bg-accent" : "bg-white/10"}`}>
+    <View className="min-h-11 max-w-full flex-row items-center">
+      <View className={`absolute inset-x-0 inset-y-1 rounded-full ${active ? "bg-accent" : "bg-white/10"}`} />
       {onPress ? (
         <Touch
           onPress={onPress}

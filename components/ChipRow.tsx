@@ -20,7 +20,7 @@ export default function ChipRow({ label, inset = false, children, ref }: Props) 
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       className={inset ? "-ml-4 flex-1" : "-mx-4 shrink-0 grow-0"}
-      contentContainerClassName="min-h-11 grow items-center gap-1.5 px-4"
+      contentContainerClassName="min-h-11 grow items-center gap-1 px-4"
     >
       {children}
     </ScrollView>

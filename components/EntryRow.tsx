@@ -39,7 +39,7 @@ export default function EntryRow({ entry, game, dated = false, marker, onOpen }:
 
   // A title that holds a match is never cut short. Nor is a game, since games of a series differ at the end.
   return (
-    <Touch testID="entry-row" onPress={open} className="gap-1 rounded-3xl bg-white/10 py-2.5 pl-2.5 pr-3.5">
+    <Touch testID="entry-row" onPress={open} className="rounded-3xl bg-white/10 py-2 pl-2.5 pr-3.5">
       {justSaved && <Glow />}
       <View className="flex-row items-center gap-3">
         <Badge type={entry.type} label={capitalized(entry.type)} />
@@ -47,16 +47,16 @@ export default function EntryRow({ entry, game, dated = false, marker, onOpen }:
           <View className="flex-row items-center gap-2">
             <Text
               numberOfLines={marks.title.length > 0 ? undefined : 2}
-              className="flex-1 text-left text-base font-bold text-white"
+              className="flex-1 text-left text-base/5 font-bold text-white"
             >
               <Marked runs={runsIn(entry.title, marks.title)} />
             </Text>
-            <Text className={`font-display text-base ${entry.durationMin > 0 ? "text-white" : "text-dim"}`}>
+            <Text className={`font-display text-base/5 ${entry.durationMin > 0 ? "text-white" : "text-dim"}`}>
               {playTime(entry.durationMin)}
             </Text>
           </View>
           <View className="flex-row flex-wrap items-center gap-x-2">
-            <Text className="shrink grow-[1000] text-left text-sm font-semibold text-dim">
+            <Text className="shrink grow-[1000] text-left text-sm/[18px] font-semibold text-dim">
               <Marked runs={runsIn(game, marks.game)} />
             </Text>
             <View className="shrink grow flex-row items-center justify-between gap-2">
@@ -67,7 +67,7 @@ export default function EntryRow({ entry, game, dated = false, marker, onOpen }:
         </View>
       </View>
       {snippet.length > 0 && (
-        <Text testID="snippet" numberOfLines={2} className="pl-1.5 text-left text-sm text-white/80">
+        <Text testID="snippet" numberOfLines={2} className="pl-1.5 text-left text-sm/[18px] text-white/80">
           <Marked runs={snippet} />
         </Text>
       )}

@@ -12,20 +12,24 @@ const FIELDS = {
 };
 
 /** The browser's own date and time field. While it has the focus it shows what is typed, even a half date. */
-export default function MomentPicker({ label, mode, value, onChange, testID }: MomentPickerProps) {
+export default function MomentPicker({ label, mode, value, onChange, onClear, testID }: MomentPickerProps) {
   const { type, pattern, max, day } = FIELDS[mode];
   const [typed, setTyped] = useState<string | null>(null);
+  const report = (input: HTMLInputElement): void => {
+    setTyped(input.value);
+    if (onClear && input.value === "" && !input.validity.badInput) onClear();
+    else onChange(parseISO(input.value && day + input.value));
+  };
   return (
     <input
       aria-label={label}
       data-testid={testID}
       type={type}
       max={max}
-      value={typed ?? (isValid(value) ? format(value, pattern) : "")}
-      onChange={({ target }) => {
-        setTyped(target.value);
-        onChange(parseISO(target.value && day + target.value));
-      }}
+      value={typed ?? (value && isValid(value) ? format(value, pattern) : "")}
+      onChange={({ target }) => report(target)}
+      // Starting on an empty field, or emptying a half-filled one, is no change to a browser.
+      onKeyUp={({ currentTarget }) => currentTarget.value === "" && report(currentTarget)}
       onBlur={() => setTyped(null)}
       className="min-h-12 w-full min-w-0 rounded-2xl border-2 border-transparent bg-white/10 px-4 font-sans text-[17px] font-semibold text-white outline-none focus-within:border-accent"
     />

@@ -8,16 +8,18 @@ interface Props {
   right?: ReactNode;
   /** iOS shows a modal as a card that starts below the status bar. */
   modal?: boolean;
+  headerHidden?: boolean;
   children: ReactNode;
 }
 
 /** A screen's frame. Android shrinks it for the keyboard; on iOS each scroll view makes room itself. */
-export default function Page({ title, left, right, modal = false, children }: Props) {
+export default function Page({ title, left, right, modal = false, headerHidden = false, children }: Props) {
   const { top } = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView behavior="padding" enabled={Platform.OS === "android"} className="flex-1 bg-black">
-      <View className="border-b-2 border-white/10" style={{ paddingTop: modal && Platform.OS === "ios" ? 4 : top }}>
-        <View className="min-h-14 flex-row items-center px-2">
+      <View style={{ height: modal && Platform.OS === "ios" ? 4 : top }} />
+      {!headerHidden && (
+        <View className="min-h-[58px] flex-row items-center border-b-2 border-white/10 px-2">
           <View className="min-w-[88px] flex-row">{left}</View>
           <Text
             role="heading"
@@ -28,7 +30,7 @@ export default function Page({ title, left, right, modal = false, children }: Pr
           </Text>
           <View className="min-w-[88px] flex-row justify-end">{right}</View>
         </View>
-      </View>
+      )}
       {children}
     </KeyboardAvoidingView>
   );

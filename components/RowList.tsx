@@ -7,7 +7,10 @@ import ListCell from "./ListCell";
 const UNANCHORED = { disabled: true };
 const MARGINS = { paddingHorizontal: 16, paddingBottom: 16 };
 
-export default function RowList<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }) {
+/** Rows are keyed by position. With keys that move, FlashList can keep a cell past the end of a shrunken list, and throw. */
+type Props<Item> = Omit<FlashListProps<Item>, "keyExtractor"> & { ref?: Ref<FlashListRef<Item>> };
+
+export default function RowList<Item>(props: Props<Item>) {
   return (
     <FlashList
       CellRendererComponent={ListCell}

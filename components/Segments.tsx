@@ -7,14 +7,24 @@ interface Props<Option extends string> {
   value: Option;
   nameOf: (option: Option) => string;
   onChange: (option: Option) => void;
+  /** Each option gets this, a dash and its value. */
+  testID?: string;
 }
 
-export default function Segments<Option extends string>({ label, options, value, nameOf, onChange }: Props<Option>) {
+export default function Segments<Option extends string>({
+  label,
+  options,
+  value,
+  nameOf,
+  onChange,
+  testID,
+}: Props<Option>) {
   return (
     <View role="radiogroup" aria-label={label} className="flex-row rounded-2xl bg-white/10">
       {options.map((option) => (
         <Touch
           key={option}
+          testID={testID && `${testID}-${option}`}
           role="radio"
           aria-checked={option === value}
           onPress={() => onChange(option)}

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { KeyboardAvoidingView, Modal, Pressable, Text, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { recordTap } from "@/hooks/useLastTap";
 import ActionButton from "./ActionButton";
 import DoubleTapShield from "./DoubleTapShield";
@@ -8,6 +9,8 @@ import ThemeScope from "./ThemeScope";
 
 interface Props {
   title: string;
+  /** A line under the title, which is read out when it changes. */
+  detail?: string;
   /** Takes all the height that it can, so that narrowing a list does not move it. */
   tall?: boolean;
   onShow?: () => void;
@@ -17,7 +20,8 @@ interface Props {
   children: ReactNode;
 }
 
-export default function Sheet({ title, tall = false, onShow, onClose, action, children }: Props) {
+export default function Sheet({ title, detail, tall = false, onShow, onClose, action, children }: Props) {
+  useAnnouncement(detail ?? "");
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal
@@ -37,10 +41,17 @@ export default function Sheet({ title, tall = false, onShow, onClose, action, ch
               style={{ paddingBottom: bottom }}
             >
               <View className="flex-row items-center justify-between p-4">
-                <Text role="heading" className="shrink pl-1 font-display text-2xl text-white">
-                  {title}
-                </Text>
-                {action ?? <ActionButton label="Done" onPress={onClose} />}
+                <View className="shrink pl-1">
+                  <Text role="heading" className="font-display text-2xl text-white">
+                    {title}
+                  </Text>
+                  {detail !== undefined && (
+                    <Text testID="sheet-detail" aria-live="polite" className="text-sm font-bold text-dim">
+                      {detail}
+                    </Text>
+                  )}
+                </View>
+                {action ?? <ActionButton testID="sheet-done" label="Done" onPress={onClose} />}
               </View>
               {children}
             </View>

@@ -5,6 +5,8 @@ import { usePalette } from "@/hooks/useSettings";
 interface Props extends TextInputProps {
   label: string;
   invalid?: boolean;
+  /** As low as a touch target may be. */
+  compact?: boolean;
   /** The input that Return moves on to. */
   next?: RefObject<TextInput | null>;
   ref?: Ref<TextInput>;
@@ -13,7 +15,7 @@ interface Props extends TextInputProps {
 /** Keeps the keyboard up on Return. A browser knows only the older `blurOnSubmit`. */
 const MOVE_ON = { enterKeyHint: "next", submitBehavior: "submit", blurOnSubmit: false } as const;
 
-export default function TextBox({ label, invalid = false, next, className = "", ...props }: Props) {
+export default function TextBox({ label, invalid = false, compact = false, next, className = "", ...props }: Props) {
   const palette = usePalette();
   // A placeholder is set in the field's own font, and must not pass for a value.
   const font = props.value === "" ? "font-normal italic" : props.multiline ? "font-normal" : "font-semibold";
@@ -28,7 +30,7 @@ export default function TextBox({ label, invalid = false, next, className = "", 
       selectionColor={Platform.OS === "android" ? palette.selection : palette.accent}
       cursorColor={palette.accent}
       selectionHandleColor={palette.accent}
-      className={`min-h-12 min-w-0 rounded-2xl border-2 bg-white/10 px-4 py-2 text-[17px] text-white web:outline-none ${font} ${invalid ? "border-danger" : "border-transparent focus:border-accent"} ${className}`}
+      className={`min-w-0 rounded-2xl border-2 bg-white/10 px-4 text-[17px] text-white web:outline-none ${compact ? "min-h-11 py-1" : "min-h-12 py-2"} ${font} ${invalid ? "border-danger" : "border-transparent focus:border-accent"} ${className}`}
       {...(next && { ...MOVE_ON, onSubmitEditing: () => next.current?.focus() })}
       {...props}
     />

@@ -36,8 +36,12 @@ async function tour(app, theme, look) {
   await app.id("search-keyword").fill("w");
   await app.id("chip-type-session").click();
   await look("results");
-  for (const sheet of ["filter-game", "filter-tags", "filter-when", "search-sort"]) {
-    await app.id(sheet).click();
+  await app.button("Show all filters").click();
+  await look("filters at rest");
+  const sheets = ["game", "tags", "when", "duration", "without"].map((name) => app.id(`filter-${name}`));
+  for (const opener of [...sheets, app.id("search-sort"), app.button("Pin or read recent filters")]) {
+    const sheet = await opener.textContent();
+    await opener.click();
     await app.dialog().waitFor();
     await look(sheet);
     await app.answer("Done");

@@ -1,39 +1,6 @@
 import { makeJournal } from "../tests/support/makeJournal.mjs";
-import { DAY, expect, listOf, NOW, test } from "./fixtures.mjs";
-
-const JOURNAL = listOf(
-  { title: "Ambush", game: "Marsh", notes: "The Baron dropped a dagger", tags: ["loot"], durationMin: 240 },
-  { title: "Baron dagger found", game: "Marsh", type: "milestone", durationMin: 0 },
-  { title: "Boss run", game: "Hades", tags: ["boss"], durationMin: 45, at: NOW - 3 * DAY },
-  {
-    title: "Boss rush",
-    game: "Hades II",
-    tags: ["boss", "pb"],
-    durationMin: 90,
-    status: "dropped",
-    at: NOW - 20 * DAY,
-  },
-  {
-    title: "Dragon hunt",
-    game: "Hollow Depths",
-    type: "quest",
-    status: "playing",
-    at: Date.parse("2025-04-30T23:59+02:00"),
-  },
-);
-
-const option = (app, role, name) => app.dialog().getByRole(role, { name });
-
-async function open(app, entries = JOURNAL) {
-  await app.seed(entries);
-  await app.tab("search");
-  await expect(app.id("search-count")).toHaveText(new RegExp(`^${entries.length.toLocaleString("en")} entr`));
-}
-
-async function find(app, keyword, titles) {
-  await app.id("search-keyword").fill(keyword);
-  await expect.poll(app.rowTitles).toEqual(titles);
-}
+import { expect, listOf, NOW, test } from "./fixtures.mjs";
+import { find, open, option } from "./searching.mjs";
 
 test("the best match comes first, with its words highlighted", async ({ app }) => {
   await open(app);
@@ -128,67 +95,14 @@ test("only typing is debounced, and the latest input wins", async ({ app }) => {
   await expect(app.id("search-count")).toHaveText("2 entries");
 });
 
-test("chips are OR within a group and AND across groups, carry counts, and never move", async ({ app }) => {
-  await open(app);
-  const chips = app.page.getByRole("checkbox");
-  const places = () => chips.evaluateAll((all) => all.map((chip) => JSON.stringify(chip.getBoundingClientRect())));
-  const before = await places();
-  await app.id("chip-type-session").click();
-  await app.id("chip-type-quest").click();
-  await app.id("chip-status-dropped").click();
-  await app.id("chip-status-playing").click();
-  await expect.poll(app.rowTitles).toEqual(["Boss rush", "Dragon hunt"]);
-  await expect(chips).toHaveText([
-    "Session1",
-    "Quest1",
-    "Milestone0",
-    "Planned0",
-    "Playing1",
-    "Completed2",
-    "Dropped1",
-  ]);
-  await expect(app.id("chip-status-planned").getByText("Planned")).toHaveCSS("color", "rgba(255, 255, 255, 0.5)");
-  await expect(app.id("recent-filter")).toHaveCount(1);
-  expect(await places()).toEqual(before);
-});
-
-test("game, tags and when combine, and the summary totals the sessions", async ({ app }) => {
-  await open(app);
-  await app.id("filter-tags").click();
-  await option(app, "checkbox", "boss, 2 entries").click();
-  await option(app, "checkbox", "loot, 1 entry").click();
-  await app.answer("Done");
-  await expect(app.page.getByRole("status")).toHaveText("3 entries · 6:15 played");
-  await app.id("filter-when").click();
-  await expect(app.dialog().getByRole("radio")).toHaveText(["Today1", "Last 7 days2", "Last 30 days3", "This year3"]);
-  await option(app, "radio", "This year").click();
-  await app.id("filter-game").click();
-  await app.page.getByLabel("Find games").fill("hades");
-  await expect(app.dialog().getByRole("radio")).toHaveText(["Hades1", "Hades II1"]);
-  await option(app, "radio", "Hades, 1").click();
-  await expect(app.page.getByRole("status")).toHaveText("1 entry · 0:45 played");
-  await expect(app.id("recent-filter")).toHaveText(["Hades · #boss, #loot · This year"]);
-  for (const group of ["game", "tags", "when"]) await app.button(`Remove ${group} filter`).click();
-  await expect(app.rows()).toHaveCount(5);
-});
-
-test("a range of days includes both ends, in either order", async ({ app }) => {
-  await open(app);
-  await app.id("filter-when").click();
-  await app.dialog().getByLabel("From").fill("2026-06-24");
-  await app.dialog().getByLabel("To", { exact: true }).fill("2025-04-30");
-  await app.answer("Use this range · 2 entries");
-  await expect.poll(app.rowTitles).toEqual(["Boss rush", "Dragon hunt"]);
-  await expect(app.id("filter-when")).toHaveText("30 Apr 2025 – 24 Jun 2026");
-});
-
-test("results sort by newest, oldest or longest", async ({ app }) => {
+test("results sort by date or duration", async ({ app }) => {
   await open(app);
   await find(app, "boss", ["Boss run", "Boss rush"]);
   for (const [sort, first] of [
     ["Oldest", "Boss rush"],
     ["Newest", "Boss run"],
     ["Longest", "Boss rush"],
+    ["Shortest", "Boss run"],
   ]) {
     await app.id("search-sort").click();
     await option(app, "radio", sort).click();
@@ -202,50 +116,14 @@ test("no results offers ways out with their counts", async ({ app }) => {
   await expect(app.text("No matching entries")).toBeVisible();
   await expect(app.id("search-count")).toHaveText("0 entries");
   await expect(app.id("way-out")).toHaveCount(1);
-  await app.button("Search for “hollow”, 1 entry").click();
+  await app.button("Try “hollow”, 1 entry").click();
   await expect(app.id("search-keyword")).toHaveValue("hollow");
   await app.id("chip-type-session").click();
-  await app.button("Without Session, 1 entry").click();
+  await app.button("Ignore Session, 1 entry").click();
   await expect.poll(app.rowTitles).toEqual(["Dragon hunt"]);
   await find(app, "zzzzz", []);
   await app.button("Clear filters").click();
   await expect(app.rows()).toHaveCount(5);
-});
-
-test("typing and deleting slowly leaves one recent, which can be applied and removed", async ({ app }) => {
-  await open(app);
-  await find(app, "boss", ["Boss run", "Boss rush"]);
-  await app.button("Clear keyword").click();
-  for (const key of [..."dragon", ...Array(6).fill("Backspace")]) {
-    await app.page.keyboard.press(key);
-    await app.page.clock.runFor(300);
-  }
-  await expect(app.id("recent-filter")).toHaveText(["dragon", "boss"]);
-  await app.id("recent-filter").last().click();
-  await expect(app.id("recent-filter")).toHaveText(["boss", "dragon"]);
-  await expect(app.rows()).toHaveCount(2);
-  await app.button("Remove recent filter boss").click();
-  await app.rows().first().waitFor();
-  await app.relaunch();
-  await app.tab("search");
-  await expect(app.id("recent-filter")).toHaveText(["dragon"]);
-});
-
-test("a recent stays relative, and one whose game is gone is an ordinary empty search", async ({ app }) => {
-  await open(app);
-  await app.id("filter-when").click();
-  await option(app, "radio", "Last 7 days").click();
-  await expect(app.id("search-count")).toHaveText("3 entries");
-  await app.tab("library");
-  await app.id("library-row").filter({ hasText: "Hollow Depths" }).click();
-  await app.rows().click();
-  await app.button("Delete").click();
-  await app.answer("Delete");
-  await app.page.clock.fastForward(5 * DAY);
-  await app.id("recent-filter").filter({ hasText: "Last 7 days" }).click();
-  await expect(app.id("search-count")).toHaveText("2 entries");
-  await app.id("recent-filter").filter({ hasText: "Hollow Depths" }).click();
-  await expect(app.text("No matching entries")).toBeVisible();
 });
 
 test("the Library opens Search on a game and resets the rest", async ({ app }) => {
@@ -303,7 +181,8 @@ test.describe("on 10,000 entries", () => {
     await expect(app.rows().first()).toBeInViewport({ ratio: 1 });
     await app.id("filter-game").click();
     await app.page.getByLabel("Find games").fill("strasse");
-    await option(app, "radio", "Straße der Helden").click();
+    await app.page.keyboard.press("Enter");
+    await app.id("sheet-done").click();
     await expect(app.rows().first()).toContainText("Straße der Helden");
   });
 
@@ -311,13 +190,15 @@ test.describe("on 10,000 entries", () => {
     const { keyboard } = app.page;
     await app.id("search-keyword").focus();
     await keyboard.press("Tab");
+    await expect(app.button("Show all filters")).toBeFocused();
+    await keyboard.press("Tab");
     await keyboard.press("Space");
     await expect(app.id("chip-type-session")).toBeChecked();
     await expect(app.id("chip-type-session")).toHaveAccessibleName(/^Session, \d,\d{3} entries$/);
 
     await app.id("filter-tags").focus();
     await keyboard.press("Enter");
-    await option(app, "checkbox", "boss").focus();
+    await app.dialog().getByTestId("option-boss").focus();
     await keyboard.press("Space");
     await keyboard.press("Escape");
     await expect(app.id("filter-tags")).toHaveText("#boss");

@@ -1,56 +1,49 @@
-import { NO_FILTER, type Filter } from "@/search/filter";
-import * as rules from "@/search/recents";
+import * as history from "@/search/recents/history";
+import type { RecentFilter } from "@/search/recents/recent";
 import { useOnScreen } from "./useOnScreen";
-import { changeFilter, useSearch } from "./useSearch";
 import { changeStored, useStored } from "./useStored";
 
 const stored = useStored;
-let trail = rules.NO_TRAIL;
+let trail = history.NO_TRAIL;
 
-export function useRecents(): rules.RecentFilter[] {
+export function useRecents(): RecentFilter[] {
   return useOnScreen(stored, (state) => state.recentFilters);
 }
 
-function step(rule: (recents: rules.Recents) => rules.Recents): void {
+function step(rule: (before: history.History, now: number) => history.History): void {
   changeStored(({ recentFilters }) => {
-    const next = rule({ list: recentFilters, trail });
+    const next = rule({ list: recentFilters, trail }, Date.now());
     trail = next.trail;
     return { recentFilters: next.list };
     // A full disk must not interrupt a search; the next entry that is saved will say so.
   }).catch(() => undefined);
 }
 
-export function noteShown(filter: Filter, found: boolean): void {
-  step((recents) => rules.afterShowing(recents, filter, found, Date.now()));
+export function noteShown(search: history.SortedFilter, found: boolean): void {
+  step((before, now) => history.afterShowing(before, search, found, now));
 }
 
-/** Enter, or opening a result. */
-export function noteUsed(filter: Filter, found: boolean): void {
-  step((recents) => rules.afterUsing(recents, filter, found, Date.now()));
+export function noteUsed(): void {
+  step(history.afterUsing);
 }
 
-export function noteLeft(): void {
-  step(rules.afterLeaving);
+export function noteOpened(): void {
+  step(history.afterOpening);
 }
 
-export function applyRecent({ usedAt, ...filter }: rules.RecentFilter): void {
-  step(({ list }) => rules.afterApplying(list, filter, Date.now()));
-  changeFilter(filter);
+export function noteApplied(recent: RecentFilter): void {
+  step((before, now) => history.afterApplying(before, recent, now));
 }
 
-export function removeRecent(recent: rules.RecentFilter): void {
-  step((recents) => rules.afterRemoving(recents, recent));
+/** What is shown next is a search of its own, whatever was on screen before. */
+export function noteNewSearch(): void {
+  step(({ list }) => ({ list, trail: history.NO_TRAIL }));
 }
 
-/** Drops the keyword, the chips and the sort, and starts again from `filter`. */
-export function startSearch(filter: Partial<Filter>): void {
-  noteLeft();
-  changeFilter({ ...NO_FILTER, ...filter });
-  useSearch.setState({ sort: "best" });
+export function removeRecent(recent: RecentFilter): void {
+  step((before) => history.afterRemoving(before, recent));
 }
 
-/** For Clear all history: no later step may bring back a filter from before it. */
-export function forgetSearch(): void {
-  startSearch({});
-  step(({ list }) => ({ list, trail: rules.NO_TRAIL }));
+export function pinRecent(recent: RecentFilter, pinned: boolean): void {
+  step((before) => history.afterPinning(before, recent, pinned));
 }

@@ -1,6 +1,9 @@
 import debounce from "lodash.debounce";
 import { create } from "zustand";
-import { NO_FILTER, type Filter, type Sort } from "@/search/filter";
+import { NO_FILTER, type Filter } from "@/search/filter";
+import type { RecentFilter } from "@/search/recents/recent";
+import type { Sort } from "@/search/sort";
+import { noteApplied, noteNewSearch } from "./useRecents";
 
 const DEBOUNCE_MS = 250;
 
@@ -40,4 +43,21 @@ export function commitKeyword(): void {
 export function changeSort(sort: Sort): void {
   commitKeyword();
   useSearch.setState({ sort });
+}
+
+function replaceSearch(filter: Filter, sort: Sort): void {
+  catchUpSoon.cancel();
+  useSearch.setState({ typed: filter.keyword, filter, sort });
+}
+
+/** Drops the keyword, the filters and the sort, and starts again from `filter`. */
+export function startSearch(filter: Partial<Filter> = {}): void {
+  noteNewSearch();
+  replaceSearch({ ...NO_FILTER, ...filter }, "best");
+}
+
+export function applyRecent(recent: RecentFilter): void {
+  const { sort, pinned, usedAt, ...filter } = recent;
+  noteApplied(recent);
+  replaceSearch(filter, sort);
 }

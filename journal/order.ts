@@ -7,13 +7,13 @@ export function newestFirst(a: Entry, b: Entry): number {
   return a.id < b.id ? -1 : a.id > b.id ? 1 : 0;
 }
 
-/** Binary search for the first entry that passes a test which all later ones pass too. */
-function firstWhere(entries: Entry[], passes: (entry: Entry) => boolean): number {
+/** Binary search for the first item that passes a test which all later ones pass too. */
+export function firstWhere<Item>(items: Item[], passes: (item: Item) => boolean): number {
   let low = 0;
-  let high = entries.length;
+  let high = items.length;
   while (low < high) {
     const middle = (low + high) >>> 1;
-    if (passes(entries[middle])) high = middle;
+    if (passes(items[middle])) high = middle;
     else low = middle + 1;
   }
   return low;

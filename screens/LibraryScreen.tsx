@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { Text, View } from "react-native";
 import Badge from "@/components/Badge";
@@ -9,7 +8,7 @@ import RowList from "@/components/RowList";
 import Segments from "@/components/Segments";
 import Touch from "@/components/Touch";
 import { useEntries, useNow } from "@/hooks/useOnScreen";
-import { startSearch } from "@/hooks/useRecents";
+import { useOpenSearch } from "@/hooks/useOpenSearch";
 import { libraryOf, type GameSummary, type LibraryOrder } from "@/journal/library";
 import { counted, playTime, shortDate } from "@/utils/text";
 
@@ -17,7 +16,7 @@ const ORDERS: LibraryOrder[] = ["time", "name"];
 const orderName = (order: LibraryOrder): string => (order === "time" ? "Play time" : "Name");
 
 export default function LibraryScreen() {
-  const navigation = useNavigation();
+  const openSearch = useOpenSearch();
   const [order, setOrder] = useState<LibraryOrder>("time");
   const entries = useEntries();
   const now = useNow();
@@ -26,10 +25,7 @@ export default function LibraryScreen() {
   const renderItem = ({ item: { name, totalMin, sessionCount, lastPlayedAt } }: { item: GameSummary }) => (
     <Touch
       testID="library-row"
-      onPress={() => {
-        startSearch({ game: name });
-        navigation.navigate("Tabs", { screen: "Search" });
-      }}
+      onPress={() => openSearch({ games: { include: [name], exclude: [] } })}
       className="mb-2 flex-row items-center gap-3 rounded-3xl bg-white/10 py-2.5 pl-2.5 pr-3.5"
     >
       <Badge type="session" />
@@ -60,7 +56,7 @@ export default function LibraryScreen() {
             <Segments label="Sort by" options={ORDERS} value={order} nameOf={orderName} onChange={setOrder} />
           </View>
           {/* A new order is a new list, which starts at its top. */}
-          <RowList key={order} data={games} renderItem={renderItem} keyExtractor={({ key }) => key} />
+          <RowList key={order} data={games} renderItem={renderItem} />
         </>
       )}
     </Page>

@@ -19,8 +19,6 @@ import { withHeaders, type TimelineItem } from "@/journal/timeline";
 import type { TabParams } from "@/types/navigation";
 import { dayHeading } from "@/utils/text";
 
-const keyOf = (item: TimelineItem): string =>
-  item.kind === "entry" ? `entry ${item.entry.id}` : `${item.kind} ${item.start}`;
 const kindOf = (item: TimelineItem): string => item.kind;
 
 export default function TimelineScreen({ route }: BottomTabScreenProps<TabParams, "Timeline">) {
@@ -81,7 +79,6 @@ export default function TimelineScreen({ route }: BottomTabScreenProps<TabParams
           ref={list}
           data={items}
           renderItem={renderItem}
-          keyExtractor={keyOf}
           getItemType={kindOf}
           onEndReached={grow}
           // Room for the last row to scroll clear of the floating button.

@@ -1,64 +1,79 @@
-import { addYears } from "date-fns/addYears";
-import { parseISO } from "date-fns/parseISO";
-import { startOfYear } from "date-fns/startOfYear";
 import { z } from "zod";
-import { shiftDay } from "@/journal/days";
 import { ENTRY_TYPES, STATUSES } from "@/journal/entry";
-import { gameKey } from "@/journal/games";
+import { anyOf } from "./filters/anyOf";
+import { duration } from "./filters/duration";
+import { games } from "./filters/games";
+import type { FilterGroup } from "./filters/group";
+import { tags } from "./filters/tags";
+import { when } from "./filters/when";
+import { without } from "./filters/without";
+import { keywordKey } from "./parse";
 
-export const PERIODS = ["today", "last7", "last30", "thisYear"] as const;
-export type Period = (typeof PERIODS)[number];
+/** Every kind of filter. The filter's type, schema, key, labels and ways out all follow from this list. */
+export const GROUPS = {
+  types: anyOf(ENTRY_TYPES, "type"),
+  statuses: anyOf(STATUSES, "status"),
+  games,
+  tags,
+  when,
+  duration,
+  without,
+};
 
-/** Without a keyword every entry is as good a match as any other, so the best is the newest. */
-export const SORTS = ["best", "newest", "oldest", "longest"] as const;
-export type Sort = (typeof SORTS)[number];
+export type GroupName = keyof typeof GROUPS;
+export const GROUP_NAMES = Object.keys(GROUPS) as GroupName[];
 
+export type GroupValues = { [Name in GroupName]: (typeof GROUPS)[Name]["empty"] };
+export type Filter = GroupValues & { keyword: string };
+
+/** Ties each group to its own value, for code that handles any of them. */
+export function groupOf<Name extends GroupName>(name: Name): FilterGroup<GroupValues[Name]> {
+  const groups: { [Each in GroupName]: FilterGroup<GroupValues[Each]> } = GROUPS;
+  return groups[name];
+}
+
+function eachGroup<Result>(make: (group: FilterGroup<GroupValues[GroupName]>) => unknown): Result {
+  return Object.fromEntries(GROUP_NAMES.map((name) => [name, make(groupOf(name))])) as Result;
+}
+
+export const NO_FILTER: Filter = { keyword: "", ...eachGroup<GroupValues>(({ empty }) => empty) };
+
+/** A group that a stored filter does not know is off. */
 export const filterSchema = z.object({
   keyword: z.string(),
-  types: z.array(z.enum(ENTRY_TYPES)),
-  statuses: z.array(z.enum(STATUSES)),
-  game: z.string().nullable(),
-  tags: z.array(z.string()).default([]),
-  /** A period relative to today, or local days with both ends included. */
-  when: z
-    .union([z.enum(PERIODS), z.object({ from: z.iso.date(), to: z.iso.date() })])
-    .nullable()
-    .default(null),
+  ...eachGroup<{ [Name in GroupName]: z.ZodType<GroupValues[Name]> }>(({ schema, empty }) => schema.default(empty)),
 });
 
-export type Filter = z.infer<typeof filterSchema>;
-export type When = NonNullable<Filter["when"]>;
+export function isActive(filter: Filter, name: GroupName): boolean {
+  return filter[name] !== NO_FILTER[name] && groupOf(name).keys(filter[name]).length > 0;
+}
 
-export const NO_FILTER: Filter = { keyword: "", types: [], statuses: [], game: null, tags: [], when: null };
-
-export const GROUPS = ["types", "statuses", "game", "tags", "when"] as const;
-export type Group = (typeof GROUPS)[number];
-
-export function activeGroups(filter: Filter): Group[] {
-  return GROUPS.filter((group) => {
-    const choice = filter[group];
-    return Array.isArray(choice) ? choice.length > 0 : choice !== null;
-  });
+export function activeGroups(filter: Filter): GroupName[] {
+  return GROUP_NAMES.filter((name) => isActive(filter, name));
 }
 
 export function isEmptyFilter(filter: Filter): boolean {
   return filter.keyword.trim() === "" && activeGroups(filter).length === 0;
 }
 
-/** Equal for filters whose chips are the same, in whatever order they were chosen. */
-export function groupsKey({ types, statuses, game, tags, when }: Filter): string {
-  const lists = [types, statuses, tags].map((list) => [...list].sort());
-  return JSON.stringify([lists, game && gameKey(game), typeof when === "string" ? when : [when?.from, when?.to]]);
+/** One key for each thing chosen, in any group. */
+export function choiceKeys(filter: Filter): string[] {
+  return GROUP_NAMES.flatMap((name) =>
+    groupOf(name)
+      .keys(filter[name])
+      .map((key) => `${name} ${key}`),
+  );
 }
 
-export function toggled<T>(list: T[], item: T): T[] {
-  return list.includes(item) ? list.filter((other) => other !== item) : [...list, item];
+/** Equal for filters that differ only in case, spacing and the order of their choices. */
+export function filterKey(filter: Filter): string {
+  return JSON.stringify([keywordKey(filter.keyword), ...new Set(choiceKeys(filter).sort())]);
 }
 
-/** The instants that `when` covers: from the first up to, but not including, the second. */
-export function timeSpan(when: When | null, now: number): [number, number] {
-  if (when === null) return [-Infinity, Infinity];
-  if (when === "thisYear") return [startOfYear(now).getTime(), startOfYear(addYears(now, 1)).getTime()];
-  if (typeof when === "object") return [parseISO(when.from).getTime(), shiftDay(parseISO(when.to).getTime(), 1)];
-  return [shiftDay(now, 1 - { today: 1, last7: 7, last30: 30 }[when]), shiftDay(now, 1)];
+export function groupLabel(filter: Filter, name: GroupName): string {
+  return groupOf(name).labels(filter[name]).join(", ");
+}
+
+export function filterLabel(filter: Filter): string {
+  return [filter.keyword, ...activeGroups(filter).map((name) => groupLabel(filter, name))].filter(Boolean).join(" · ");
 }

@@ -108,6 +108,13 @@ function narrowByTerm(
   return graded(among, grades);
 }
 
+/** For each slot, the grade of one term. */
+export function gradesOf(index: TextIndex, lookup: Lookup, term: Term): Uint8Array {
+  const grades = new Uint8Array(index.size);
+  narrowByTerm(index, lookup, term, null, grades);
+  return grades;
+}
+
 /** The documents that hold every term of the keyword, or else hold it as a plain substring of one field. */
 export function findMatches<Doc extends Indexed>(corpus: Corpus<Doc>, lookup: Lookup, query: Query): Matches<Doc> {
   const { text, docs, numbers } = corpus;

@@ -1,10 +1,11 @@
 import type { Entry } from "@/journal/entry";
 import { latestGames } from "@/journal/games";
 import { hashtag, tagsByUse } from "@/journal/tags";
-import type { Filter } from "./filter";
-import type { SearchIndex } from "./indexing/searchIndex";
+import { NO_FILTER, type Filter } from "./filter";
+import type { Scope } from "./filters/group";
+import { withName } from "./filters/selection";
 import { narrowByName } from "./names";
-import { passing } from "./search";
+import { narrow } from "./narrow";
 
 const MOST = 4;
 
@@ -24,23 +25,27 @@ const candidatesByJournal = new WeakMap<Entry[], Candidate[]>();
 
 function candidatesOf(entries: Entry[]): Candidate[] {
   const candidates = candidatesByJournal.get(entries) ?? [
-    ...latestGames(entries).map(({ name }) => ({ name, choose: (filter: Filter) => ({ ...filter, game: name }) })),
+    ...latestGames(entries).map(({ name }) => ({
+      name,
+      choose: (filter: Filter) => ({ ...filter, games: withName(NO_FILTER.games, "include", name) }),
+    })),
     ...tagsByUse(entries, "").map((tag) => ({
       name: hashtag(tag),
-      choose: (filter: Filter) => ({ ...filter, tags: [...new Set([...filter.tags, tag])] }),
+      choose: (filter: Filter) => ({ ...filter, tags: withName(filter.tags, "include", tag) }),
     })),
   ];
   candidatesByJournal.set(entries, candidates);
   return candidates;
 }
 
-export function suggestionsFor(index: SearchIndex, filter: Filter, now: number): Suggestion[] {
+export function suggestionsFor(filter: Filter, scope: Scope): Suggestion[] {
+  const { entries, docs } = scope.index;
   if (filter.keyword.trim() === "") return [];
-  return narrowByName(candidatesOf(index.entries), filter.keyword, { strict: true })
+  return narrowByName(candidatesOf(entries), filter.keyword, { strict: true })
     .slice(0, MOST)
     .map(({ name, choose }) => {
       const chosen = choose({ ...filter, keyword: "" });
-      return { name, filter: chosen, count: passing(index, index.docs, chosen, now).length };
+      return { name, filter: chosen, count: narrow(docs, chosen, scope).docs.length };
     })
     .filter(({ count }) => count > 0);
 }

@@ -5,9 +5,11 @@ export type MomentMode = "date" | "time" | "datetime";
 export interface MomentPickerProps {
   label: string;
   mode: MomentMode;
-  /** Invalid while a browser's field is only partly filled in. */
-  value: Date;
+  /** Null when none is chosen, and invalid while a browser's field is only partly filled in. */
+  value: Date | null;
   onChange: (value: Date) => void;
+  /** A browser's field was emptied. Without this, that counts as invalid. */
+  onClear?: () => void;
   testID?: string;
 }
 

@@ -2,7 +2,7 @@ import type { Draft } from "@/journal/draft";
 import type { Entry } from "@/journal/entry";
 import type { RepairedEntry } from "@/journal/repair";
 import type { Settings } from "@/journal/settings";
-import type { RecentFilter } from "@/search/recents";
+import type { RecentFilter } from "@/search/recents/recent";
 
 /** The four keys that the app stores. */
 export interface Stored {

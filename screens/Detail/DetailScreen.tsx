@@ -10,7 +10,6 @@ import Touch from "@/components/Touch";
 import { useEntries, useWaitingDraft } from "@/hooks/useOnScreen";
 import { useOpenEditor } from "@/hooks/useOpenEditor";
 import { ask, reportSaveFailure } from "@/hooks/useQuestion";
-import { startSearch } from "@/hooks/useRecents";
 import { deleteEntry } from "@/hooks/useStored";
 import type { Entry } from "@/journal/entry";
 import { gamesOf, shownName } from "@/journal/games";
@@ -68,10 +67,6 @@ export default function DetailScreen({ route, navigation }: NativeStackScreenPro
         entry={entry}
         game={shownName(gamesOf(entries), entry.game)}
         marker={marker}
-        onSearch={(filter) => {
-          startSearch(filter);
-          navigation.popTo("Tabs", { screen: "Search" });
-        }}
         footer={
           <Neighbours
             entries={entries}

@@ -4,9 +4,9 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Badge from "@/components/Badge";
 import Marked from "@/components/Marked";
 import Touch from "@/components/Touch";
+import { useOpenSearch } from "@/hooks/useOpenSearch";
 import type { Entry } from "@/journal/entry";
 import { hashPrefix, hashtag } from "@/journal/tags";
-import type { Filter } from "@/search/filter";
 import { highlightsIn, runsIn } from "@/search/present/highlight";
 import type { Marker } from "@/search/present/marker";
 import { marksOf } from "@/search/present/marks";
@@ -23,14 +23,14 @@ interface Props {
   /** The spelling of the game to show. */
   game: string;
   marker?: Marker;
-  onSearch: (filter: Partial<Filter>) => void;
   /** What follows the entry, and what stands in the bar below it. */
   footer: ReactNode;
   action: ReactNode;
 }
 
 /** An entry, opened at the passage that answers the search. */
-export default function EntryReader({ entry, game, marker, onSearch, footer, action }: Props) {
+export default function EntryReader({ entry, game, marker, footer, action }: Props) {
+  const openSearch = useOpenSearch();
   const { bottom } = useSafeAreaInsets();
   const marks = marksOf({ ...entry, game }, marker);
   const stops = highlightsIn(entry.notes, marks.notes);
@@ -66,7 +66,7 @@ export default function EntryReader({ entry, game, marker, onSearch, footer, act
             <Touch
               testID="search-game"
               aria-label={`Search in ${game}`}
-              onPress={() => onSearch({ game })}
+              onPress={() => openSearch({ games: { include: [game], exclude: [] } })}
               className="max-w-full pt-0.5"
             >
               <Text className="text-left text-lg font-semibold text-accent">
@@ -87,7 +87,7 @@ export default function EntryReader({ entry, game, marker, onSearch, footer, act
               <Touch
                 key={tag}
                 aria-label={`Search for ${hashtag(tag)}`}
-                onPress={() => onSearch({ tags: [tag] })}
+                onPress={() => openSearch({ tags: { include: [tag], exclude: [], all: false } })}
                 className="max-w-full justify-center rounded-full bg-white/10 px-4"
               >
                 <Text className="text-center text-sm font-bold text-white">

@@ -18,7 +18,7 @@ import { explainSaveFailure } from "@/services/storage/errors";
 import type { StackParams } from "@/types/navigation";
 import { capitalized, playTime } from "@/utils/text";
 import DurationInputs from "./DurationInputs";
-import Field from "./Field";
+import Field from "@/components/Field";
 import GameSuggestions from "./GameSuggestions";
 import RestoredNotice from "./RestoredNotice";
 import StartedYesterday from "./StartedYesterday";

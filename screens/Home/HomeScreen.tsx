@@ -16,6 +16,7 @@ import PageScroll from "@/components/PageScroll";
 import Section from "@/components/Section";
 import Touch from "@/components/Touch";
 import { useEntries, useToday } from "@/hooks/useOnScreen";
+import { useOpenSearch } from "@/hooks/useOpenSearch";
 import { gamesOf, shownName } from "@/journal/games";
 import { dashboardOf } from "@/journal/stats";
 import { playTime } from "@/utils/text";
@@ -25,6 +26,7 @@ const PREVIEW = 5;
 
 export default function HomeScreen() {
   const navigation = useNavigation();
+  const openSearch = useOpenSearch();
   const entries = useEntries();
   const today = useToday();
   const { todaysEntries, todayMin, activeQuests, streak } = dashboardOf(entries, today);
@@ -54,6 +56,7 @@ export default function HomeScreen() {
             testID="active-quests"
             value={activeQuests}
             label="Active quests"
+            onPress={() => openSearch({ types: ["quest"], statuses: ["playing"] })}
             icon={<Glyph icon={ScrollText} color="info" />}
           />
           <Figure testID="streak" value={streak} label="Day streak" icon={<Glyph icon={Flame} color="gold" />} />

@@ -1,15 +1,19 @@
 import Search from "lucide-react-native/icons/search";
 import X from "lucide-react-native/icons/x";
 import { useRef } from "react";
-import { Text, View, type TextInput } from "react-native";
+import { Text, View, type TextInput, type TextInputProps } from "react-native";
 import Glyph from "@/components/Glyph";
 import IconButton from "@/components/IconButton";
 import TextBox from "@/components/TextBox";
 import { changeFilter, typeKeyword, useSearch } from "@/hooks/useSearch";
 import { KEYWORD_LIMIT } from "@/search/parse";
 
+interface Props extends Pick<TextInputProps, "onFocus" | "onBlur"> {
+  onSubmit: () => void;
+}
+
 /** The only part of the screen that renders on a keystroke. */
-export default function KeywordField({ onSubmit }: { onSubmit: () => void }) {
+export default function KeywordField({ onSubmit, onFocus, onBlur }: Props) {
   const typed = useSearch((state) => state.typed);
   const input = useRef<TextInput>(null);
   const clear = (): void => {
@@ -17,7 +21,7 @@ export default function KeywordField({ onSubmit }: { onSubmit: () => void }) {
     input.current?.focus();
   };
   return (
-    <View>
+    <View className="flex-1">
       <View className="justify-center">
         <TextBox
           ref={input}
@@ -30,16 +34,19 @@ export default function KeywordField({ onSubmit }: { onSubmit: () => void }) {
           autoCorrect={false}
           spellCheck={false}
           maxLength={KEYWORD_LIMIT}
+          compact
           className="pl-11 pr-11"
           value={typed}
           onChangeText={typeKeyword}
           onSubmitEditing={onSubmit}
+          onFocus={onFocus}
+          onBlur={onBlur}
         />
         <View className="pointer-events-none absolute left-4">
           <Glyph icon={Search} color="dim" size={20} />
         </View>
         {typed !== "" && (
-          <View className="absolute right-0.5">
+          <View className="absolute right-0">
             <IconButton icon={X} size={20} label="Clear keyword" onPress={clear} />
           </View>
         )}

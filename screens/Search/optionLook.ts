@@ -1,13 +1,22 @@
 import { entryCount } from "@/utils/text";
 
-const LOOKS = {
-  chosen: { box: "border-accent bg-accent", text: "text-black", quietText: "text-black" },
-  fruitless: { box: "border-white/10", text: "text-white/50", quietText: "text-white/50" },
-  open: { box: "border-transparent bg-white/10", text: "text-white", quietText: "text-dim" },
-};
+interface OptionLook {
+  box: string;
+  text: string;
+  /** For a screen reader. */
+  label: string;
+}
 
-/** The classes and spoken label of a choice with a count, whether it is a chip or a row. */
-export function optionLook(name: string, count?: number, checked?: boolean): typeof LOOKS.open & { label: string } {
-  const look = LOOKS[checked ? "chosen" : count === 0 ? "fruitless" : "open"];
-  return { ...look, label: count === undefined ? name : `${name}, ${entryCount(count)}` };
+/** Only a chosen option is filled. An available one has an outline, and one that finds nothing is grey and has none. */
+export function optionLook(
+  name: string,
+  count?: number,
+  checked?: boolean,
+  { text, solid } = { text: "text-white", solid: "bg-accent" },
+): OptionLook {
+  const label = count === undefined ? name : `${name}, ${entryCount(count)}`;
+  if (checked) return { label, box: `border-transparent ${solid}`, text: "text-black" };
+  return count === 0
+    ? { label, box: "border-white/5", text: "text-white/50" }
+    : { label, box: "border-white/40", text };
 }

@@ -5,7 +5,7 @@ import Notice from "@/components/Notice";
 import Sheet from "@/components/Sheet";
 import TextBox from "@/components/TextBox";
 import Touch from "@/components/Touch";
-import { forgetSearch } from "@/hooks/useRecents";
+import { startSearch } from "@/hooks/useSearch";
 import { eraseHistory } from "@/hooks/useStored";
 import { backupFiles } from "@/services/backupFiles";
 import { haptics } from "@/services/haptics";
@@ -16,7 +16,7 @@ const WORD = "CLEAR";
 const FOCUS_DELAY_MS = 100;
 
 async function clearEverything(): Promise<void> {
-  forgetSearch();
+  startSearch();
   backupFiles.removeLeftovers();
   await eraseHistory();
   haptics.outcome("Warning");
@@ -62,8 +62,8 @@ export default function ClearHistory({ outcome, report }: OutcomeProps) {
             contentContainerClassName="gap-4 px-4 pb-4"
           >
             <Text className="text-base font-semibold text-white">
-              This deletes every entry, the draft and your recent filters, for good. Settings stay. Type {WORD} to
-              confirm.
+              This deletes every entry, the draft, and your recent and pinned filters, for good. Settings stay. Type{" "}
+              {WORD} to confirm.
             </Text>
             <TextBox
               ref={input}

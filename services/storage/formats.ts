@@ -2,7 +2,7 @@ import { z } from "zod";
 import { draftSchema } from "@/journal/draft";
 import { storedEntrySchema, type Entry } from "@/journal/entry";
 import { DEFAULT_SETTINGS, settingsSchema } from "@/journal/settings";
-import { recentSchema } from "@/search/recents";
+import { recentSchema } from "@/search/recents/recent";
 import type { Stored, StoredKey } from "@/types/storage";
 
 export const EMPTY: Stored = { entries: [], draft: null, recentFilters: [], settings: DEFAULT_SETTINGS };

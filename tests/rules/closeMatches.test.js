@@ -7,12 +7,12 @@ import CASES from "../fixtures/close-cases.json";
 import { searches } from "../support/arbitraries";
 import { passesFilters, referenceSearch } from "../support/referenceSearch";
 import { anEntry } from "../support/samples.mjs";
-import { aFilter, indexOf, rowsOf, search } from "../support/search";
+import { aFilter, indexOf, rowsOf, search, someGames } from "../support/search";
 
 const NOW = Date.parse("2026-01-20T12:00:00Z");
 /** Newest first. */
 const journal = (...list) => list.map((fields, at) => anEntry({ title: "_", game: "_", at: NOW - at, ...fields }));
-const waysOf = (index, filter) => waysOut(index, searchText(index, filter.keyword), filter, NOW);
+const waysOf = (index, filter) => waysOut(searchText(index, filter.keyword), filter, { index, now: NOW });
 
 const close = (keyword, first, ...newer) => ({ kind: "also", as: "close", keyword, first, newer });
 test.each([
@@ -113,7 +113,9 @@ describe("ways out", () => {
       ["", 1],
     ]);
     expect(ways({ keyword: "malenai", types: ["milestone"] })).toEqual([["malenia", "types", 1]]);
-    expect(ways({ types: ["quest"], statuses: ["dropped"], game: "Gone" })).toEqual([["", "statuses", "game", 1]]);
+    expect(ways({ types: ["quest"], statuses: ["dropped"], games: someGames(["Gone"]) })).toEqual([
+      ["", "statuses", "games", 1],
+    ]);
   });
 
   test("each finds just as many entries as it says", () =>
@@ -143,7 +145,9 @@ test.each([
 test("a game or tag that fits the keyword is offered in its place, with its exact count under the other filters", () => {
   const game = "Grand Theft Auto V";
   const index = indexOf(journal({ game }, { game, tags: ["raid"] }, { game, type: "quest" }, { game: "Braid" }));
-  const offered = (keyword) => suggestionsFor(index, aFilter({ keyword, types: ["session"] }), NOW);
-  expect(offered("gta 5")).toEqual([{ name: game, filter: aFilter({ game, types: ["session"] }), count: 2 }]);
+  const offered = (keyword) => suggestionsFor(aFilter({ keyword, types: ["session"] }), { index, now: NOW });
+  expect(offered("gta 5")).toEqual([
+    { name: game, filter: aFilter({ games: someGames([game]), types: ["session"] }), count: 2 },
+  ]);
   expect(offered("rai")).toMatchObject([{ name: "#raid", count: 1 }]);
 });

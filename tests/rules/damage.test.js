@@ -3,10 +3,10 @@ import * as fc from "fast-check";
 import { deleteEntry, eraseHistory, loadStored, readDamagedTexts, useStored } from "@/hooks/useStored";
 import { readBackup, writeBackup } from "@/journal/backup";
 import { DEFAULT_SETTINGS } from "@/journal/settings";
-import { NO_FILTER } from "@/search/filter";
 import { finish } from "../support/finish.mjs";
 import { store } from "../support/memoryStore";
 import { anEntry } from "../support/samples.mjs";
+import { aRecent } from "../support/search";
 import {
   draftWith,
   held,
@@ -25,7 +25,7 @@ const everything = {
   entries,
   settings: { ...DEFAULT_SETTINGS, theme: "teal" },
   draft: draftWith("secret"),
-  recentFilters: ["boss", "run"].map((keyword) => ({ ...NO_FILTER, keyword, usedAt: "" })),
+  recentFilters: ["boss", "run"].map((keyword) => aRecent({ keyword })),
 };
 const indexName = () => JSON.parse(store.disk.get("entries")).index;
 const partName = (at = 1) => JSON.parse(store.disk.get(indexName()))[at][0];

@@ -3,7 +3,7 @@ import { entriesOn, streakDays } from "@/journal/days";
 import { newestFirst } from "@/journal/order";
 import { dashboardOf } from "@/journal/stats";
 import { withHeaders } from "@/journal/timeline";
-import { timeSpan } from "@/search/filter";
+import { timeSpan } from "@/search/filters/when";
 import { entries, instantBetween } from "../support/arbitraries";
 import { anEntry } from "../support/samples.mjs";
 

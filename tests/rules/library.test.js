@@ -5,7 +5,7 @@ import { newestFirst } from "@/journal/order";
 import { completionPercent, statsOf } from "@/journal/stats";
 import { entries } from "../support/arbitraries";
 import { anEntry } from "../support/samples.mjs";
-import { indexOf, search } from "../support/search";
+import { indexOf, search, someGames } from "../support/search";
 
 const NOW = Date.parse("2026-07-14T12:00:00Z");
 const journal = (...list) => list.map(anEntry).sort(newestFirst);
@@ -60,7 +60,7 @@ test("a game's total is the summary of a search for that game", () =>
     fc.property(entries(), (list) => {
       const index = indexOf(list);
       for (const { name, totalMin } of libraryOf(list, NOW, "time")) {
-        expect(search(index, { game: name }).playedMin).toBe(totalMin);
+        expect(search(index, { games: someGames([name]) }).playedMin).toBe(totalMin);
       }
     }),
   ));

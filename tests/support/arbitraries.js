@@ -1,7 +1,8 @@
 import * as fc from "fast-check";
 import { ENTRY_TYPES, entrySchema, STATUSES } from "@/journal/entry";
 import { newestFirst } from "@/journal/order";
-import { PERIODS } from "@/search/filter";
+import { NO_FILTER } from "@/search/filter";
+import { PERIODS } from "@/search/filters/when";
 
 /** Few enough pieces that texts often match, and awkward enough to reach every folding rule. */
 const PIECES = [
@@ -64,18 +65,34 @@ export function keywordFrom(list, { slips = false } = {}) {
   });
 }
 
-const often = (usual, other) => fc.oneof({ arbitrary: fc.constant(usual), weight: 2 }, other);
+const often = (usual, other) => fc.oneof({ arbitrary: fc.constant(usual), weight: 4 }, other);
 export const GAMES = ["HADES", "Hades II", "dragon's keep", "Gone"];
 export const TAGS = ["boss", "run", "__proto__", "gone"];
 
+const orOpen = (...ends) => fc.constantFrom(null, ...ends);
+const selection = (names) =>
+  fc
+    .tuple(fc.subarray(names), fc.subarray(names, { maxLength: 2 }))
+    .map(([include, exclude]) => ({ include: include.filter((name) => !exclude.includes(name)), exclude }));
+
+/** The values of each filter group. A test fails when a group is missing here. */
+export const GROUP_VALUES = {
+  types: fc.subarray([...ENTRY_TYPES]),
+  statuses: fc.subarray([...STATUSES]),
+  games: selection(GAMES),
+  tags: fc.tuple(selection(TAGS), fc.boolean()).map(([chosen, all]) => ({ ...chosen, all })),
+  when: fc.oneof(
+    fc.constantFrom(...PERIODS),
+    fc.record({ from: orOpen("2025-12-01", "2026-01-15"), to: orOpen("2026-01-15", "2026-03-31") }),
+  ),
+  duration: fc.record({ min: orOpen(0, 30, 600), max: orOpen(0, 30, 1440) }),
+  without: fc.constantFrom("boss", "oss", "hades, run", '"a"', '"hades ii" pok', "骑", "b"),
+};
+
 /** Every group of a filter, mostly left empty. */
-export const groups = fc.record({
-  types: often([], fc.subarray([...ENTRY_TYPES])),
-  statuses: often([], fc.subarray([...STATUSES])),
-  game: often(null, fc.constantFrom(...GAMES)),
-  tags: often([], fc.subarray(TAGS)),
-  when: often(null, fc.constantFrom(...PERIODS, { from: "2025-12-01", to: "2026-03-01" })),
-});
+export const groups = fc.record(
+  Object.fromEntries(Object.entries(GROUP_VALUES).map(([name, values]) => [name, often(NO_FILTER[name], values)])),
+);
 
 /** A journal with a filter whose keyword, if it has one, is drawn from it. */
 export const searches = (options) =>

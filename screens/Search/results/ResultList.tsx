@@ -1,21 +1,25 @@
 import { useScrollToTop } from "@react-navigation/native";
 import type { FlashListRef } from "@shopify/flash-list";
-import { useLayoutEffect, useMemo, useRef, useState } from "react";
-import { Text, View } from "react-native";
+import { useEffectEvent, useLayoutEffect, useMemo, useRef, useState } from "react";
+import { Keyboard, Text, View } from "react-native";
 import EntryRow from "@/components/EntryRow";
 import RowList from "@/components/RowList";
 import { useGrowingLimit } from "@/hooks/useGrowingLimit";
-import { noteUsed } from "@/hooks/useRecents";
+import { useEntries } from "@/hooks/useOnScreen";
+import { noteOpened } from "@/hooks/useRecents";
+import { useSearch } from "@/hooks/useSearch";
 import type { Entry } from "@/journal/entry";
 import { gamesOf, shownName } from "@/journal/games";
+import { filterKey } from "@/search/filter";
 import { closeMarker, matchMarker, type Marker } from "@/search/present/marker";
-import NoMatches from "./NoMatches";
+import type { Results } from "@/search/search";
+import type { Folding } from "../useFolding";
+import type { Answered } from "../useResults";
+import ResultsHeader from "./ResultsHeader";
 import ShowCloseMatches from "./ShowCloseMatches";
-import type { Answered } from "./useResults";
 
-type Item = { kind: "entry"; entry: Entry; marker?: Marker } | { kind: "heading" | "more" };
+type Item = { kind: "entry"; entry: Entry; marker?: Marker } | { kind: "heading" } | { kind: "more"; results: Results };
 
-const keyOf = (item: Item): string => (item.kind === "entry" ? `entry ${item.entry.id}` : item.kind);
 const kindOf = (item: Item): string => item.kind;
 const rowsOf = (entries: Entry[], marker?: Marker): Item[] =>
   entries.map((entry) => ({ kind: "entry", entry, marker }));
@@ -23,41 +27,47 @@ const rowsOf = (entries: Entry[], marker?: Marker): Item[] =>
 function itemsOf({ text, results }: Answered, limit: number, closeAskedFor: boolean): Item[] {
   const matches = rowsOf(results.matches(limit), text ? matchMarker(text) : undefined);
   if (!text || matches.length < results.count) return matches;
-  if (!results.showsClose && !closeAskedFor) return [...matches, { kind: "more" }];
+  if (!results.showsClose && !closeAskedFor) return [...matches, { kind: "more", results }];
   const close = results.closeMatches();
   return close.length > 0 ? [...matches, { kind: "heading" }, ...rowsOf(close, closeMarker(text))] : matches;
 }
 
-export default function ResultList({ search }: { search: Answered }) {
-  const { index, filter, sort, results } = search;
+interface Props {
+  search: Answered | null;
+  folding: Folding;
+  onScrollDown: () => void;
+}
+
+export default function ResultList({ search, folding, onScrollDown }: Props) {
   const list = useRef<FlashListRef<Item>>(null);
   useScrollToTop(list);
+  const games = gamesOf(useEntries());
 
   // A new query starts at the top, while an edit to the journal leaves the list where it is.
-  const queryKey = JSON.stringify([filter, sort]);
-  const { limit, grow } = useGrowingLimit(results.count, queryKey);
-  useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [queryKey]);
+  const queryKey = useSearch(({ filter, sort }) => filterKey(filter) + sort);
+  const { limit, grow } = useGrowingLimit(search?.results.count ?? 0, queryKey);
+  const toTop = useEffectEvent(() => {
+    folding.onNewResults();
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  });
+  useLayoutEffect(() => toTop(), [queryKey]);
   const [closeAskedFor, setCloseAskedFor] = useState<string | null>(null);
-  const items = useMemo(
-    () => itemsOf(search, limit, closeAskedFor === queryKey),
-    [search, limit, closeAskedFor, queryKey],
-  );
+  const showsClose = closeAskedFor === queryKey;
+  const items = useMemo(() => (search ? itemsOf(search, limit, showsClose) : []), [search, limit, showsClose]);
 
-  const games = gamesOf(index.entries);
-  const onOpen = (): void => noteUsed(filter, true);
   const renderItem = ({ item }: { item: Item }) =>
     item.kind === "entry" ? (
-      <View className="pb-2">
+      <View className="pb-1.5">
         <EntryRow
           dated
           entry={item.entry}
           game={shownName(games, item.entry.game)}
           marker={item.marker}
-          onOpen={onOpen}
+          onOpen={noteOpened}
         />
       </View>
     ) : item.kind === "more" ? (
-      <ShowCloseMatches results={results} onPress={() => setCloseAskedFor(queryKey)} />
+      <ShowCloseMatches results={item.results} onPress={() => setCloseAskedFor(queryKey)} />
     ) : (
       <Text
         testID="close-matches"
@@ -74,10 +84,16 @@ export default function ResultList({ search }: { search: Answered }) {
       ref={list}
       data={items}
       renderItem={renderItem}
-      keyExtractor={keyOf}
       getItemType={kindOf}
       onEndReached={grow}
-      ListHeaderComponent={results.count === 0 ? <NoMatches search={search} /> : null}
+      onScroll={(event) => folding.onScroll(event) && onScrollDown()}
+      onScrollBeginDrag={() => {
+        folding.onDrag(true);
+        Keyboard.dismiss();
+      }}
+      onScrollEndDrag={() => folding.onDrag(false)}
+      automaticallyAdjustKeyboardInsets
+      ListHeaderComponent={<ResultsHeader search={search} />}
     />
   );
 }

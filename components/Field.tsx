@@ -16,7 +16,7 @@ export default function Field({ label, hint, error, refusals = 0, ref, children 
   return (
     <View ref={ref} collapsable={false} className="gap-1.5">
       <View className="flex-row justify-between gap-2">
-        <Text className="text-sm font-bold text-white">{label}</Text>
+        <Text className="shrink text-sm font-bold text-white">{label}</Text>
         {hint !== undefined && <Text className="shrink text-sm font-semibold text-dim">{hint}</Text>}
       </View>
       {children}

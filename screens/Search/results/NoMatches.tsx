@@ -2,18 +2,16 @@ import { useEffect, useState } from "react";
 import { Text, View } from "react-native";
 import Chip from "@/components/Chip";
 import ChipRow from "@/components/ChipRow";
-import { changeFilter } from "@/hooks/useSearch";
-import { NO_FILTER } from "@/search/filter";
-import { waysOut, type WayOut } from "@/search/waysOut";
-import { wayOutLabel } from "./labels";
-import type { Answered } from "./useResults";
+import { changeFilter, startSearch } from "@/hooks/useSearch";
+import { wayOutLabel, waysOut, type WayOut } from "@/search/waysOut";
+import type { Answered } from "../useResults";
 
 /** It stands above the close matches, and so keeps to two lines, whose height never changes. */
 export default function NoMatches({ search }: { search: Answered }) {
   const [found, setFound] = useState<{ search: Answered; ways: WayOut[] } | null>(null);
   useEffect(() => {
-    const { index, text, filter, today } = search;
-    const timer = setTimeout(() => setFound({ search, ways: waysOut(index, text, filter, today) }), 0);
+    const { text, filter, scope } = search;
+    const timer = setTimeout(() => setFound({ search, ways: waysOut(text, filter, scope) }), 0);
     return () => clearTimeout(timer);
   }, [search]);
   const ways = found?.search === search ? found.ways : [];
@@ -29,15 +27,15 @@ export default function NoMatches({ search }: { search: Answered }) {
               <Chip
                 key={label}
                 testID="way-out"
-                text={label.replace(/^Search for /, "")}
-                label={label}
+                text={label}
+
                 count={way.count}
                 onPress={() => changeFilter(way.filter)}
               />
             );
           })}
         </ChipRow>
-        <Chip active text="Clear filters" onPress={() => changeFilter(NO_FILTER)} />
+        <Chip active text="Clear filters" onPress={() => startSearch()} />
       </View>
     </View>
   );

@@ -1,0 +1,23 @@
+import { Text } from "react-native";
+import Touch from "./Touch";
+
+interface Props {
+  label: string;
+  /** Null when nothing is chosen. */
+  value: string | null;
+  onPress: () => void;
+}
+
+/** Shows what a system picker holds, and brings that picker up. */
+export default function PickerButton({ label, value, onPress }: Props) {
+  const shown = value ?? "Any day";
+  return (
+    <Touch
+      aria-label={`${label}, ${shown}`}
+      onPress={onPress}
+      className="grow justify-center rounded-2xl bg-white/10 px-4 py-3"
+    >
+      <Text className={`text-[17px] font-semibold ${value === null ? "text-dim" : "text-white"}`}>{shown}</Text>
+    </Touch>
+  );
+}

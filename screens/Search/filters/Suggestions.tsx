@@ -1,0 +1,26 @@
+import Funnel from "lucide-react-native/icons/funnel";
+import Chip from "@/components/Chip";
+import { changeFilter } from "@/hooks/useSearch";
+import { suggestionsFor } from "@/search/suggestions";
+import type { Answered } from "../useResults";
+import PanelLine from "./PanelLine";
+
+/** The games and tags that fit the keyword. A tap puts one in its place, as a filter. */
+export default function Suggestions({ search: { filter, scope } }: { search: Answered }) {
+  const suggestions = suggestionsFor(filter, scope);
+  if (suggestions.length === 0) return null;
+  return (
+    <PanelLine label="Suggested filters">
+      {suggestions.map((suggestion) => (
+        <Chip
+          key={suggestion.name}
+          testID="suggestion"
+          text={suggestion.name}
+          count={suggestion.count}
+          icon={Funnel}
+          onPress={() => changeFilter(suggestion.filter)}
+        />
+      ))}
+    </PanelLine>
+  );
+}

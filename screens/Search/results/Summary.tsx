@@ -1,0 +1,36 @@
+import { Text } from "react-native";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import type { Results } from "@/search/search";
+import { entryCount, playTime } from "@/utils/text";
+
+function totalsText({ count, playedMin, plannedMin, averageMin }: Results): string {
+  return [
+    count > 0 && `${playTime(playedMin)} played`,
+    averageMin !== null && `${playTime(averageMin)} average`,
+    plannedMin > 0 && `${playTime(plannedMin)} planned`,
+  ]
+    .filter(Boolean)
+    .join(" · ");
+}
+
+export default function Summary({ results }: { results: Results | null }) {
+  const count = results ? entryCount(results.count) : "";
+  const totals = results ? totalsText(results) : "";
+  useAnnouncement(totals ? `${count}, ${totals}` : count);
+
+  return (
+    <Text role="status" aria-live="polite" className="flex-1 py-1 pl-1 text-[13px] font-bold text-dim">
+      {results ? (
+        <>
+          <Text testID="search-count" className="text-white">
+            {count}
+          </Text>
+          {totals !== "" && " · "}
+          <Text testID="search-total">{totals}</Text>
+        </>
+      ) : (
+        "Preparing search…"
+      )}
+    </Text>
+  );
+}
