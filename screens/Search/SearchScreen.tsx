@@ -33,7 +33,9 @@ export default function SearchScreen() {
         {folded && <View className="-mr-2">{reset}</View>}
       </View>
       <FilterPanel search={search} folded={folded} onUnfold={folding.unfold} />
-      <ResultList search={search} folding={folding} onScrollDown={recordUse} />
+      <View className="min-h-28 flex-1">
+        <ResultList search={search} folding={folding} onScrollDown={recordUse} />
+      </View>
     </Page>
   );
 }

@@ -7,7 +7,7 @@ interface OptionLook {
   label: string;
 }
 
-/** Only a chosen option is filled. An available one has an outline, and one that finds nothing is grey and has none. */
+/** Only a chosen option is filled. An available one has an outline, and one that finds nothing is grey and dashed. */
 export function optionLook(
   name: string,
   count?: number,
@@ -15,8 +15,8 @@ export function optionLook(
   { text, solid } = { text: "text-white", solid: "bg-accent" },
 ): OptionLook {
   const label = count === undefined ? name : `${name}, ${entryCount(count)}`;
-  if (checked) return { label, box: `border-transparent ${solid}`, text: "text-black" };
+  if (checked) return { label, box: `border-solid border-transparent ${solid}`, text: "text-black" };
   return count === 0
-    ? { label, box: "border-white/5", text: "text-white/50" }
-    : { label, box: "border-white/40", text };
+    ? { label, box: "border-dashed border-white/25", text: "text-white/50" }
+    : { label, box: "border-solid border-white/30", text };
 }

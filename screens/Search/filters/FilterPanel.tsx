@@ -24,7 +24,8 @@ export default function FilterPanel({ search, folded, onUnfold }: Props) {
   useEffect(() => row.current?.scrollTo({ x: 0, animated: false }), [folded, keyword]);
 
   return (
-    <View className="pt-0.5">
+    // On a small phone with large text, the lines scroll so that the results keep some room.
+    <ScrollView bounces={false} keyboardShouldPersistTaps="handled" className="mt-0.5 grow-0">
       <View className="flex-row items-center">
         {folded && (
           <View className="pl-2">
@@ -54,6 +55,6 @@ export default function FilterPanel({ search, folded, onUnfold }: Props) {
         </ScrollView>
       </View>
       {folded && <ActiveFilters />}
-    </View>
+    </ScrollView>
   );
 }

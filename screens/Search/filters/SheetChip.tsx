@@ -37,7 +37,7 @@ export default function SheetChip({ group, name, sheet: GroupSheet, search }: Pr
         testID={`filter-${name.toLowerCase()}`}
         aria-label={active ? `${name}: ${choice}` : name}
         onPress={show}
-        className={`shrink grow flex-row items-center py-1 ${active ? "pl-3" : "pl-1"}`}
+        className={`shrink flex-row items-center py-1 ${active ? "pl-3" : "pl-1"}`}
       >
         <Text
           numberOfLines={folded ? 1 : 2}
