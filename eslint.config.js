@@ -3,7 +3,7 @@ const expo = require("eslint-config-expo/flat");
 const globals = require("globals");
 
 /** From the top down. A folder imports from the layers below its own, never from one above. */
-const LAYERS = ["app", "screens", "components", "hooks", "services", "search", "utils", "journal"];
+const LAYERS = ["app", "screens", "components", "hooks", "services", "types", "search", "utils", "journal"];
 const FRAMEWORKS = ["react", "react-*", "@react-*/*", "expo", "expo-*", "nativewind", "moti", "zustand"];
 
 module.exports = defineConfig([
@@ -14,6 +14,14 @@ module.exports = defineConfig([
     rules: {
       // tsc checks this, and the rule misreads re-exported enums.
       "import/namespace": "off",
+      "import/order": [
+        "error",
+        {
+          groups: [["builtin", "external"], "internal", "parent", "sibling"],
+          pathGroups: [{ pattern: "@/**", group: "internal" }],
+          alphabetize: { order: "asc", caseInsensitive: true },
+        },
+      ],
       "@typescript-eslint/no-explicit-any": "error",
       "@typescript-eslint/no-unused-vars": ["error", { ignoreRestSiblings: true, argsIgnorePattern: "^_" }],
       "import/no-restricted-paths": [

@@ -8,6 +8,12 @@
     min-width: 0;
   }
 
+  /* A switch is drawn lower than a thumb needs. */
+  input[role="switch"] {
+    top: -8px !important;
+    height: 44px !important;
+  }
+
   /* The status picker takes no class names. The view around it draws its focus ring. */
   select {
     font-size: 17px !important;

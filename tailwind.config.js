@@ -8,6 +8,7 @@ const TOKENS = [
   "gold",
   "gold-tint",
   "dim",
+  "faint",
   "raised",
 ];
 
@@ -16,6 +17,8 @@ module.exports = {
   content: ["./{app,screens,components}/**/*.{ts,tsx}"],
   presets: [require("nativewind/preset")],
   darkMode: "class",
+  // Otherwise a browser sets some fifty variables on every element.
+  experimental: { optimizeUniversalDefaults: true },
   theme: {
     extend: {
       colors: Object.fromEntries(TOKENS.map((token) => [token, `var(--${token})`])),

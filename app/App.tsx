@@ -8,8 +8,8 @@ import { ErrorBoundary } from "react-error-boundary";
 import { View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+import DialogHost from "@/components/DialogHost";
 import DoubleTapShield from "@/components/DoubleTapShield";
-import QuestionHost from "@/components/QuestionHost";
 import ThemeScope from "@/components/ThemeScope";
 import { usePalette } from "@/hooks/useSettings";
 import { loadStored, useStored } from "@/hooks/useStored";
@@ -42,7 +42,7 @@ export default function App() {
               {phase === "ready" ? <Navigator /> : <LoadFailedScreen />}
             </ErrorBoundary>
           </View>
-          <QuestionHost />
+          <DialogHost />
           <DoubleTapShield />
           <StatusBar style="light" />
         </ThemeScope>

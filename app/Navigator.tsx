@@ -1,8 +1,9 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { DarkTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { Fragment } from "react";
+import { Fragment, type ReactElement } from "react";
 import { useClock } from "@/hooks/useClock";
+import { GameNameProvider } from "@/hooks/useGameName";
 import DetailScreen from "@/screens/Detail/DetailScreen";
 import EditorScreen from "@/screens/Editor/EditorScreen";
 import HomeScreen from "@/screens/Home/HomeScreen";
@@ -12,7 +13,7 @@ import SettingsScreen from "@/screens/Settings/SettingsScreen";
 import StatsScreen from "@/screens/StatsScreen";
 import TimelineScreen from "@/screens/TimelineScreen";
 import type { StackParams, TabParams } from "@/types/navigation";
-import { presentation, screenLayout } from "./stacking";
+import { presentation, ScreenLayer } from "./stacking";
 import TabBar from "./TabBar";
 
 const Tab = createBottomTabNavigator<TabParams>();
@@ -22,12 +23,18 @@ const Stack = createNativeStackNavigator<StackParams>();
 const NO_HEADER = { headerShown: false };
 const APP_TITLE_ONLY = { enabled: false };
 
+const layout = ({ children }: { children: ReactElement }): ReactElement => (
+  <ScreenLayer>
+    <GameNameProvider>{children}</GameNameProvider>
+  </ScreenLayer>
+);
+
 function Tabs() {
   // Rows and headers keep the local times that they worked out, so a new zone starts each tab afresh.
   const zone = useClock((clock) => clock.zone);
   return (
     <Tab.Navigator
-      screenLayout={(screen) => <Fragment key={zone}>{screenLayout(screen)}</Fragment>}
+      screenLayout={(screen) => <Fragment key={zone}>{layout(screen)}</Fragment>}
       screenOptions={NO_HEADER}
       backBehavior="history"
       tabBar={(props) => <TabBar {...props} />}
@@ -44,7 +51,7 @@ function Tabs() {
 export default function Navigator() {
   return (
     <NavigationContainer theme={DarkTheme} documentTitle={APP_TITLE_ONLY}>
-      <Stack.Navigator screenLayout={screenLayout} screenOptions={{ ...NO_HEADER, ...presentation.page }}>
+      <Stack.Navigator screenLayout={layout} screenOptions={{ ...NO_HEADER, ...presentation.page }}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Detail" component={DetailScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />

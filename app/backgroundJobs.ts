@@ -1,14 +1,14 @@
-import { runReminders } from "@/hooks/reminders";
 import { runClock } from "@/hooks/useClock";
-import { tell } from "@/hooks/useQuestion";
+import { showAlert } from "@/hooks/useDialogs";
 import { followJournal } from "@/hooks/useSearchIndex";
 import { followOtherTabs, useStored } from "@/hooks/useStored";
-import { device } from "@/services/storage/device";
+import { backend } from "@/services/storage/backend";
 import { damageNotice } from "./damageNotice";
+import { runReminders } from "./reminders";
 
 function reportDamage(): void {
   const { damage, entries } = useStored.getState();
-  if (damage.length > 0) tell(...damageNotice(damage, entries.length));
+  if (damage.length > 0) showAlert(...damageNotice(damage, entries.length));
 }
 
 /** Not before there is an entry, since a browser may put the question to the player. */
@@ -16,7 +16,7 @@ function persistOnceWorthIt(): () => void {
   const askIfWorthIt = (): void => {
     if (useStored.getState().entries.length === 0) return;
     stop();
-    device.persist().catch(() => undefined);
+    backend.persist().catch(() => undefined);
   };
   const stop = useStored.subscribe(askIfWorthIt);
   askIfWorthIt();

@@ -1,5 +1,5 @@
 import type { NativeStackNavigationOptions } from "@react-navigation/native-stack";
-import type { ReactElement } from "react";
+import { Fragment } from "react";
 
 /** How screens cover each other. On a phone the navigators' own way is right. */
 export const presentation: Record<"page" | "modal", NativeStackNavigationOptions> = {
@@ -7,4 +7,4 @@ export const presentation: Record<"page" | "modal", NativeStackNavigationOptions
   modal: { presentation: "modal" },
 };
 
-export const screenLayout = ({ children }: { children: ReactElement }): ReactElement => children;
+export const ScreenLayer = Fragment;

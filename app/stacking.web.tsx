@@ -8,8 +8,6 @@ import { View } from "react-native";
 const seeThrough = { presentation: "transparentModal" };
 export const presentation = { page: seeThrough, modal: seeThrough };
 
-function Layer({ children }: { children?: ReactElement }): ReactElement {
-  return <View className={useIsFocused() ? "flex-1" : "invisible flex-1"}>{children}</View>;
+export function ScreenLayer({ children }: { children: ReactElement }): ReactElement {
+  return <View className={useIsFocused() ? "flex-1" : "invisible flex-1 [content-visibility:hidden]"}>{children}</View>;
 }
-
-export const screenLayout = ({ children }: { children: ReactElement }): ReactElement => <Layer>{children}</Layer>;

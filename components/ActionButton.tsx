@@ -1,25 +1,27 @@
-import { Text } from "react-native";
-import Touch, { type TouchProps } from "./Touch";
+import Touchable, { type TouchableProps } from "./Touchable";
+import Typography from "./Typography";
 
 const TONES = {
-  main: { box: "bg-accent", text: "text-black" },
-  danger: { box: "bg-danger", text: "text-black" },
-  quiet: { box: "bg-white/10", text: "text-white" },
-};
+  main: { box: "bg-accent", color: "page" },
+  danger: { box: "bg-danger", color: "page" },
+  quiet: { box: "bg-white/10", color: "text" },
+} as const;
 
-interface Props extends TouchProps {
+interface Props extends TouchableProps {
   label: string;
   tone?: keyof typeof TONES;
 }
 
 export default function ActionButton({ label, tone = "main", className = "", ...props }: Props) {
-  const { box, text } = TONES[tone];
+  const { box, color } = TONES[tone];
   return (
-    <Touch
+    <Touchable
       className={`justify-center rounded-2xl px-4 py-2 ${box} ${props.disabled ? "opacity-50" : ""} ${className}`}
       {...props}
     >
-      <Text className={`text-center text-lg font-bold ${text}`}>{label}</Text>
-    </Touch>
+      <Typography variant="large" color={color} className="text-center">
+        {label}
+      </Typography>
+    </Touchable>
   );
 }

@@ -1,11 +1,12 @@
 import type { LucideIcon } from "lucide-react-native";
 import X from "lucide-react-native/icons/x";
-import { Text, View } from "react-native";
+import { View } from "react-native";
 import { formatCount } from "@/journal/formatCount";
 import { entryCount } from "@/utils/text";
-import Glyph from "./Glyph";
+import Icon from "./Icon";
 import IconButton from "./IconButton";
-import Touch from "./Touch";
+import Touchable from "./Touchable";
+import Typography from "./Typography";
 
 interface Props {
   text: string;
@@ -25,24 +26,28 @@ export default function Chip({ text, label, count, active = false, icon, onPress
   const color = active ? "page" : "text";
   const padding = remove ? "pl-3" : "px-3";
   const name = (
-    <Text numberOfLines={1} className={`max-w-72 shrink text-sm font-bold ${active ? "text-black" : "text-white"}`}>
+    <Typography numberOfLines={1} variant="small" color={active ? "page" : "text"} className="max-w-72 shrink">
       {text}
-    </Text>
+    </Typography>
   );
   return (
     <View className="min-h-11 max-w-full flex-row items-center">
       <View className={`absolute inset-x-0 inset-y-1 rounded-full ${active ? "bg-accent" : "bg-white/10"}`} />
       {onPress ? (
-        <Touch
+        <Touchable
           onPress={onPress}
           aria-label={count === undefined ? label : `${label ?? text}, ${entryCount(count)}`}
           testID={testID}
           className={`shrink flex-row items-center gap-1 rounded-full ${padding}`}
         >
           {name}
-          {count !== undefined && <Text className="pl-0.5 font-display text-sm text-accent">{formatCount(count)}</Text>}
-          {icon && <Glyph icon={icon} color={color} size={16} />}
-        </Touch>
+          {count !== undefined && (
+            <Typography variant="figure" color="accent" className="pl-0.5">
+              {formatCount(count)}
+            </Typography>
+          )}
+          {icon && <Icon icon={icon} color={color} size={16} />}
+        </Touchable>
       ) : (
         <View className={`shrink ${padding}`}>{name}</View>
       )}

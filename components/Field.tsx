@@ -1,6 +1,7 @@
 import type { ReactNode, Ref } from "react";
-import { Text, View } from "react-native";
+import { View } from "react-native";
 import FieldError from "./FieldError";
+import Typography from "./Typography";
 
 interface Props {
   label: string;
@@ -16,8 +17,14 @@ export default function Field({ label, hint, error, refusals = 0, ref, children 
   return (
     <View ref={ref} collapsable={false} className="gap-1.5">
       <View className="flex-row justify-between gap-2">
-        <Text className="shrink text-sm font-bold text-white">{label}</Text>
-        {hint !== undefined && <Text className="shrink text-sm font-semibold text-dim">{hint}</Text>}
+        <Typography variant="small" className="shrink">
+          {label}
+        </Typography>
+        {hint !== undefined && (
+          <Typography variant="small" color="dim" className="shrink">
+            {hint}
+          </Typography>
+        )}
       </View>
       {children}
       {error !== undefined && <FieldError key={refusals} error={error} shake={refusals > 0} />}

@@ -1,7 +1,7 @@
 import { MotiView } from "moti";
-import { Text } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
+import Typography from "./Typography";
 
 const SHAKE = { translateX: [8, -8, 4, 0] };
 
@@ -14,9 +14,9 @@ export default function FieldError({ error, shake }: { error: string; shake: boo
       animate={shake && !still ? SHAKE : { translateX: 0 }}
       transition={{ type: "timing", duration: 60 }}
     >
-      <Text role="alert" aria-live="polite" className="text-sm font-bold text-danger">
+      <Typography role="alert" aria-live="polite" variant="small" color="danger">
         {error}
-      </Text>
+      </Typography>
     </MotiView>
   );
 }

@@ -1,24 +1,24 @@
 import type { ComponentProps } from "react";
-import Glyph from "./Glyph";
-import Touch from "./Touch";
+import Icon from "./Icon";
+import Touchable from "./Touchable";
 
-interface Props extends ComponentProps<typeof Glyph> {
+interface Props extends ComponentProps<typeof Icon> {
   label: string;
   onPress: () => void;
   repeatable?: boolean;
   testID?: string;
 }
 
-export default function IconButton({ label, onPress, repeatable, testID, ...glyph }: Props) {
+export default function IconButton({ label, onPress, repeatable, testID, ...icon }: Props) {
   return (
-    <Touch
+    <Touchable
       aria-label={label}
       onPress={onPress}
       repeatable={repeatable}
       testID={testID}
       className="items-center justify-center rounded-full"
     >
-      <Glyph {...glyph} />
-    </Touch>
+      <Icon {...icon} />
+    </Touchable>
   );
 }

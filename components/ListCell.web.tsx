@@ -1,5 +1,5 @@
-import { useImperativeHandle, useLayoutEffect, useRef, type Ref } from "react";
-import { View, type ViewProps } from "react-native";
+import debounce from "lodash.debounce";
+import { useEffectEvent, useLayoutEffect, type CSSProperties, type ReactNode, type RefObject } from "react";
 
 const indexOf = new WeakMap<Element, number>();
 
@@ -18,23 +18,50 @@ function putInOrder(list: Element): void {
   }
 }
 
+const waiting = new Set<Element>();
+
+function putWaitingInOrder(): void {
+  waiting.forEach(putInOrder);
+  waiting.clear();
+}
+
+const onceScrollingRests = debounce(putWaitingInOrder, 120);
+
+/** Moving a cell lays it out anew, so that waits while the list scrolls, unless it is at its top or has the focus. */
+function putInOrderSoon(list: Element, index: number): void {
+  waiting.add(list);
+  // After the other cells of this render have noted their indexes.
+  if (index === 0 || list.contains(document.activeElement)) queueMicrotask(putWaitingInOrder);
+  else onceScrollingRests();
+}
+
+interface Props {
+  index: number;
+  ref: RefObject<HTMLDivElement | null>;
+  style: CSSProperties;
+  onLayout: (event: { nativeEvent: { layout: { width: number; height: number } } }) => void;
+  children: ReactNode;
+}
+
 /** FlashList recycles cells out of order, while Tab and screen readers follow the order in the page. */
-export default function ListCell({
-  index,
-  ref,
-  onLayout,
-  ...props
-}: ViewProps & { index: number; ref?: Ref<HTMLElement | null> }) {
-  const cell = useRef<View & HTMLElement>(null);
-  useImperativeHandle<HTMLElement | null, HTMLElement | null>(ref, () => cell.current, []);
+export default function ListCell({ index, ref, style, onLayout, children }: Props) {
   useLayoutEffect(() => {
-    const element = cell.current;
-    if (!element) return;
-    indexOf.set(element, index);
-    // After the other cells of this render have noted theirs.
-    queueMicrotask(() => element.parentElement && putInOrder(element.parentElement));
-  }, [index]);
-  // A browser reports a layout late, and FlashList throws on one for a row that has gone since.
-  const isStillThere = (): boolean => cell.current !== null && indexOf.get(cell.current) === index;
-  return <View ref={cell} onLayout={(event) => isStillThere() && onLayout?.(event)} {...props} />;
+    if (!ref.current?.parentElement) return;
+    indexOf.set(ref.current, index);
+    putInOrderSoon(ref.current.parentElement, index);
+  }, [index, ref]);
+
+  // A View would report its size on a timer, by when the row may be gone, and FlashList throws on that.
+  const report = useEffectEvent((layout: DOMRectReadOnly) => onLayout({ nativeEvent: { layout } }));
+  useLayoutEffect(() => {
+    const observer = new ResizeObserver(([{ contentRect }]) => report(contentRect));
+    if (ref.current) observer.observe(ref.current);
+    return () => observer.disconnect();
+  }, [ref]);
+
+  return (
+    <div ref={ref} style={style} className="flex [contain:layout_style]">
+      {children}
+    </div>
+  );
 }

@@ -1,12 +1,13 @@
 import type { ReactNode } from "react";
-import { Text, View } from "react-native";
+import { View } from "react-native";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
+import Typography from "./Typography";
 
 const TONES = {
-  done: { box: "bg-accent-tint", text: "text-accent" },
-  info: { box: "bg-info-tint", text: "text-info" },
-  problem: { box: "bg-danger-tint", text: "text-danger" },
-};
+  done: { box: "bg-accent-tint", color: "accent" },
+  info: { box: "bg-info-tint", color: "info" },
+  problem: { box: "bg-danger-tint", color: "danger" },
+} as const;
 
 interface Props {
   tone: keyof typeof TONES;
@@ -20,8 +21,8 @@ export default function Notice({ tone, title, detail, testID, children }: Props)
   useAnnouncement(`${title} ${detail ?? ""}`);
   return (
     <View role="alert" aria-live="polite" testID={testID} className={`gap-1 rounded-2xl px-4 py-3 ${TONES[tone].box}`}>
-      <Text className={`text-base font-bold ${TONES[tone].text}`}>{title}</Text>
-      {detail !== undefined && <Text className="text-sm font-semibold text-white">{detail}</Text>}
+      <Typography color={TONES[tone].color}>{title}</Typography>
+      {detail !== undefined && <Typography variant="small">{detail}</Typography>}
       {children}
     </View>
   );

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
-import { KeyboardAvoidingView, Platform, Text, View } from "react-native";
+import { KeyboardAvoidingView, Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Typography from "./Typography";
 
 interface Props {
   title: string;
@@ -21,13 +22,9 @@ export default function Page({ title, left, right, modal = false, headerHidden =
       {!headerHidden && (
         <View className="min-h-[58px] flex-row items-center border-b-2 border-white/10 px-2">
           <View className="min-w-[88px] flex-row">{left}</View>
-          <Text
-            role="heading"
-            maxFontSizeMultiplier={1.3}
-            className="flex-1 text-center font-display text-2xl text-white"
-          >
+          <Typography role="heading" maxFontSizeMultiplier={1.3} variant="title" className="flex-1 text-center">
             {title}
-          </Text>
+          </Typography>
           <View className="min-w-[88px] flex-row justify-end">{right}</View>
         </View>
       )}

@@ -1,5 +1,5 @@
-import { Text } from "react-native";
-import Touch from "./Touch";
+import Touchable from "./Touchable";
+import Typography from "./Typography";
 
 interface Props {
   label: string;
@@ -12,12 +12,12 @@ interface Props {
 export default function PickerButton({ label, value, onPress }: Props) {
   const shown = value ?? "Any day";
   return (
-    <Touch
+    <Touchable
       aria-label={`${label}, ${shown}`}
       onPress={onPress}
       className="grow justify-center rounded-2xl bg-white/10 px-4 py-3"
     >
-      <Text className={`text-[17px] font-semibold ${value === null ? "text-dim" : "text-white"}`}>{shown}</Text>
-    </Touch>
+      <Typography color={value === null ? "dim" : "text"}>{shown}</Typography>
+    </Touchable>
   );
 }

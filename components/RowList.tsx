@@ -1,16 +1,23 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import type { Ref } from "react";
+import { useState, type Ref } from "react";
 import { Keyboard } from "react-native";
 import ListCell from "./ListCell";
 
 // FlashList holds the visible row in place by default, which would hide a new top row.
 const UNANCHORED = { disabled: true };
 const MARGINS = { paddingHorizontal: 16, paddingBottom: 16 };
+/** How far beyond the screen rows are drawn once the list has moved. Until then, hardly any are. */
+const DRAW_DISTANCE = 250;
+/** FlashList lays the first screen out in batches, of two rows by default. */
+const FIRST_BATCH = { initialDrawBatchSize: 8 };
+/** Each scroll event renders the list, so several rows are recycled at a time. */
+const SCROLL_EVENT_MS = 50;
 
 /** Rows are keyed by position. With keys that move, FlashList can keep a cell past the end of a shrunken list, and throw. */
 type Props<Item> = Omit<FlashListProps<Item>, "keyExtractor"> & { ref?: Ref<FlashListRef<Item>> };
 
-export default function RowList<Item>(props: Props<Item>) {
+export default function RowList<Item>({ onScroll, drawDistance = 8, ...props }: Props<Item>) {
+  const [hasScrolled, setHasScrolled] = useState(false);
   return (
     <FlashList
       CellRendererComponent={ListCell}
@@ -19,6 +26,13 @@ export default function RowList<Item>(props: Props<Item>) {
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
       onEndReachedThreshold={2}
+      drawDistance={hasScrolled ? DRAW_DISTANCE : drawDistance}
+      overrideProps={FIRST_BATCH}
+      scrollEventThrottle={SCROLL_EVENT_MS}
+      onScroll={(event) => {
+        setHasScrolled(true);
+        onScroll?.(event);
+      }}
       {...props}
     />
   );

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
-import { Text, View, type ViewProps } from "react-native";
+import { View, type ViewProps } from "react-native";
+import Typography from "./Typography";
 
 interface Props extends ViewProps {
   title: string;
@@ -10,9 +11,9 @@ export default function Section({ title, action, children, ...props }: Props) {
   return (
     <View className="gap-2" {...props}>
       <View className="flex-row items-center justify-between">
-        <Text role="heading" aria-level={2} className="shrink font-display text-xl text-white">
+        <Typography role="heading" aria-level={2} variant="heading" className="shrink">
           {title}
-        </Text>
+        </Typography>
         {action}
       </View>
       {children}

@@ -1,11 +1,12 @@
 import type { ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, Pressable, Text, View } from "react-native";
+import { KeyboardAvoidingView, Modal, Pressable, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { recordTap } from "@/hooks/useLastTap";
 import ActionButton from "./ActionButton";
 import DoubleTapShield from "./DoubleTapShield";
 import ThemeScope from "./ThemeScope";
+import Typography from "./Typography";
 
 interface Props {
   title: string;
@@ -42,13 +43,13 @@ export default function Sheet({ title, detail, tall = false, onShow, onClose, ac
             >
               <View className="flex-row items-center justify-between p-4">
                 <View className="shrink pl-1">
-                  <Text role="heading" className="font-display text-2xl text-white">
+                  <Typography role="heading" variant="title">
                     {title}
-                  </Text>
+                  </Typography>
                   {detail !== undefined && (
-                    <Text testID="sheet-detail" aria-live="polite" className="text-sm font-bold text-dim">
+                    <Typography testID="sheet-detail" aria-live="polite" variant="small" color="dim">
                       {detail}
-                    </Text>
+                    </Typography>
                   )}
                 </View>
                 {action ?? <ActionButton testID="sheet-done" label="Done" onPress={onClose} />}

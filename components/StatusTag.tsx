@@ -1,12 +1,13 @@
-import { Text, View } from "react-native";
 import type { Status } from "@/journal/entry";
 import { capitalized } from "@/utils/text";
 import { LOOKS } from "./entryLooks";
+import Typography from "./Typography";
 
 export default function StatusTag({ status }: { status: Status }) {
+  const { color, tint } = LOOKS[status];
   return (
-    <View className={`rounded-full px-2 py-px ${LOOKS[status].tint}`}>
-      <Text className={`text-xs font-bold ${LOOKS[status].text}`}>{capitalized(status)}</Text>
-    </View>
+    <Typography variant="caption" color={color} className={`overflow-hidden rounded-full px-2 py-px ${tint}`}>
+      {capitalized(status)}
+    </Typography>
   );
 }

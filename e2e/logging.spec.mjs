@@ -214,14 +214,14 @@ test.describe("after a flight", () => {
   test.use({ timezoneId: "" });
 
   test("days and times follow the new zone", async ({ app, context }) => {
-    const device = await context.newCDPSession(app.page);
+    const backend = await context.newCDPSession(app.page);
     await app.seed(listOf({ at: Date.parse("2026-06-30T20:00Z") }));
     await app.tab("timeline");
     for (const [timezoneId, day, time] of [
       ["America/New_York", "Tuesday 30 Jun", "16:00"],
       ["Asia/Tokyo", "Wednesday 1 Jul", "05:00"],
     ]) {
-      await device.send("Emulation.setTimezoneOverride", { timezoneId });
+      await backend.send("Emulation.setTimezoneOverride", { timezoneId });
       await app.page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
       await expect(app.text(day)).toBeVisible();
       await expect(app.rows()).toContainText(time);

@@ -1,17 +1,17 @@
 import { useState } from "react";
 import { backupName, writeBackup } from "@/journal/backup";
 import { backupFiles } from "@/services/backupFiles";
-import { tell } from "./useQuestion";
+import { showAlert } from "./useDialogs";
 import { useStored } from "./useStored";
 
 /** Success is not announced: a share sheet also ends without an error when it is cancelled. */
 export async function shareFile(name: string, pieces: Iterable<string>): Promise<void> {
   const uri = await backupFiles.write(name, pieces).catch(() => null);
   if (uri === null)
-    return tell("Couldn't export — storage full?", "Your journal is unchanged. Free some space and try again.");
+    return showAlert("Couldn't export — storage full?", "Your journal is unchanged. Free some space and try again.");
   await backupFiles
     .share(name, uri)
-    .catch(() => tell("Couldn't open the share sheet", "Your journal is unchanged. Try again."));
+    .catch(() => showAlert("Couldn't open the share sheet", "Your journal is unchanged. Try again."));
 }
 
 export function useExport(): { exporting: boolean; exportBackup: () => Promise<void> } {

@@ -1,13 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { draftTitle, waitingDraft, type Draft } from "@/journal/draft";
-import { ask, reportSaveFailure } from "./useQuestion";
+import { showDialog, reportSaveFailure } from "./useDialogs";
 import { changeStored, useStored } from "./useStored";
 
 /** Asks the player to resume a draft or discard it. Resolves with true once it is out of the way. */
 export function useSettleDraft(): (draft: Draft, title: string) => Promise<boolean> {
   const navigation = useNavigation();
   return async (draft, title) => {
-    const answer = await ask({
+    const answer = await showDialog({
       title,
       message: draft.original
         ? `You left changes to “${draftTitle(draft)}” unfinished. Discard drops them, and the entry stays as it is.`

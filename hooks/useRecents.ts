@@ -1,13 +1,12 @@
 import * as history from "@/search/recents/history";
 import type { RecentFilter } from "@/search/recents/recent";
-import { useOnScreen } from "./useOnScreen";
-import { changeStored, useStored } from "./useStored";
+import { useStoredOnScreen } from "./useOnScreen";
+import { changeStored } from "./useStored";
 
-const stored = useStored;
 let trail = history.NO_TRAIL;
 
 export function useRecents(): RecentFilter[] {
-  return useOnScreen(stored, (state) => state.recentFilters);
+  return useStoredOnScreen((state) => state.recentFilters);
 }
 
 function step(rule: (before: history.History, now: number) => history.History): void {

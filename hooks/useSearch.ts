@@ -12,9 +12,11 @@ interface SearchState {
   typed: string;
   filter: Filter;
   sort: Sort;
+  /** The filter that the player last used, by Enter or by scrolling. Enter may come before its results do. */
+  used: Filter | null;
 }
 
-export const useSearch = create<SearchState>(() => ({ typed: "", filter: NO_FILTER, sort: "best" }));
+export const useSearch = create<SearchState>(() => ({ typed: "", filter: NO_FILTER, sort: "best", used: null }));
 
 const catchUpSoon = debounce(commitKeyword, DEBOUNCE_MS);
 
@@ -38,6 +40,10 @@ export function typeKeyword(typed: string): void {
 /** Searches for what has been typed, without waiting for the pause. */
 export function commitKeyword(): void {
   changeFilter({});
+}
+
+export function markUsed(): void {
+  useSearch.setState((state) => (state.used === state.filter ? state : { used: state.filter }));
 }
 
 export function changeSort(sort: Sort): void {

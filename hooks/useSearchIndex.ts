@@ -1,6 +1,6 @@
 import { create } from "zustand";
+import type { Work } from "@/journal/work";
 import { emptyIndex, indexEntries, indexText, unreadCount, type SearchIndex } from "@/search/indexing/searchIndex";
-import type { Work } from "@/types/work";
 import { runInSlices } from "@/utils/slices";
 import { useStored } from "./useStored";
 

@@ -1,6 +1,6 @@
 import type { Settings } from "@/journal/settings";
 import { PALETTES, type Palette } from "@/utils/theme";
-import { reportSaveFailure } from "./useQuestion";
+import { reportSaveFailure } from "./useDialogs";
 import { changeStored, useStored } from "./useStored";
 
 export function useSettings(): Settings {

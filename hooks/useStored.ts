@@ -1,12 +1,12 @@
 import { create } from "zustand";
 import { withoutEntry } from "@/journal/order";
+import type { OnProgress } from "@/journal/work";
+import { backend } from "@/services/storage/backend";
 import { createStorage, type Storage } from "@/services/storage/createStorage";
-import { device } from "@/services/storage/device";
 import { LoadError } from "@/services/storage/errors";
 import { EMPTY } from "@/services/storage/formats";
 import { withinDeadline } from "@/services/storage/unreadable";
 import type { Damage, Stored } from "@/types/storage";
-import type { OnProgress } from "@/types/work";
 
 const READ_FAILED = new LoadError("Some of it couldn't be read from this device's storage.", true);
 
@@ -34,9 +34,9 @@ async function refresh(): Promise<void> {
 /** Resolves once the journal is open, or has failed or stalled. A load that is only slow still opens it in the end. */
 export async function loadStored(options?: { skipUnreadable: boolean }): Promise<void> {
   const isOpen = (): boolean => useStored.getState().phase === "ready";
-  const load = device.exclusive(async () => {
+  const load = backend.exclusive(async () => {
     if (isOpen()) return;
-    storage = createStorage(device, options);
+    storage = createStorage(backend, options);
     await storage.open();
     await refresh();
     useStored.setState({ phase: "ready" });
@@ -50,10 +50,10 @@ export async function loadStored(options?: { skipUnreadable: boolean }): Promise
 
 /** Runs a write in its turn, on what storage holds by then. */
 function inTurn(write: () => Promise<void>): Promise<void> {
-  return device.exclusive(async () => {
+  return backend.exclusive(async () => {
     if (useStored.getState().phase !== "ready") throw new Error("The journal has not loaded.");
     await write();
-    device.announce();
+    backend.announce();
   });
 }
 
@@ -76,7 +76,7 @@ export async function deleteEntry(id: string): Promise<void> {
 
 /** The stored texts that could not be read in full, by name. */
 export function readDamagedTexts(): Promise<[name: string, text: string][]> {
-  return device.exclusive(() => storage.damagedTexts());
+  return backend.exclusive(() => storage.damagedTexts());
 }
 
 /** Deletes everything but the settings. */
@@ -92,5 +92,5 @@ export function eraseHistory(): Promise<void> {
 
 export function followOtherTabs(): () => void {
   // A read that fails here is made again before the next write.
-  return device.onAnnounced(() => void device.exclusive(refresh).catch(() => undefined));
+  return backend.onAnnounced(() => void backend.exclusive(refresh).catch(() => undefined));
 }

@@ -1,10 +1,10 @@
 import { format } from "date-fns/format";
 import { z } from "zod";
-import type { Work } from "@/types/work";
 import { entrySchema, type Entry } from "./entry";
 import { formatCount } from "./formatCount";
 import { newestFirst } from "./order";
 import { DEFAULT_SETTINGS, settingsSchema, type Settings } from "./settings";
+import type { Work } from "./work";
 
 const FORMAT = "gamelog-export";
 const VERSION = 1;

@@ -1,8 +1,8 @@
 import { isPlayedSession, type Entry } from "./entry";
-import { rememberByText } from "./remember";
+import { memoize } from "./memoize";
 
 /** Two spellings name the same game when their keys are equal. */
-export const gameKey = rememberByText((name) =>
+export const gameKey = memoize((name) =>
   name
     .replace(/[™®©]\ufe0f?/g, "")
     .trim()

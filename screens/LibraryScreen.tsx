@@ -1,12 +1,13 @@
 import { useState } from "react";
-import { Text, View } from "react-native";
-import Badge from "@/components/Badge";
+import { View } from "react-native";
 import FirstEntryPrompt from "@/components/FirstEntryPrompt";
 import Page from "@/components/Page";
 import PageScroll from "@/components/PageScroll";
 import RowList from "@/components/RowList";
-import Segments from "@/components/Segments";
-import Touch from "@/components/Touch";
+import SegmentedControl from "@/components/SegmentedControl";
+import Touchable from "@/components/Touchable";
+import TypeBadge from "@/components/TypeBadge";
+import Typography from "@/components/Typography";
 import { useEntries, useNow } from "@/hooks/useOnScreen";
 import { useOpenSearch } from "@/hooks/useOpenSearch";
 import { libraryOf, type GameSummary, type LibraryOrder } from "@/journal/library";
@@ -23,25 +24,27 @@ export default function LibraryScreen() {
   const games = libraryOf(entries, now, order);
 
   const renderItem = ({ item: { name, totalMin, sessionCount, lastPlayedAt } }: { item: GameSummary }) => (
-    <Touch
+    <Touchable
       testID="library-row"
       onPress={() => openSearch({ games: { include: [name], exclude: [] } })}
       className="mb-2 flex-row items-center gap-3 rounded-3xl bg-white/10 py-2.5 pl-2.5 pr-3.5"
     >
-      <Badge type="session" />
+      <TypeBadge type="session" />
       <View className="flex-1">
         <View className="flex-row items-center gap-2">
-          <Text className="flex-1 text-left text-base font-bold text-white">{name}</Text>
-          <Text className="font-display text-base text-white">{playTime(totalMin)}</Text>
+          <Typography className="flex-1 text-left">{name}</Typography>
+          <Typography variant="figure">{playTime(totalMin)}</Typography>
         </View>
         <View className="flex-row flex-wrap justify-between gap-x-2">
-          <Text className="text-sm font-semibold text-dim">{counted(sessionCount, "session")}</Text>
-          <Text className="text-sm font-semibold text-dim">
+          <Typography variant="small" color="dim">
+            {counted(sessionCount, "session")}
+          </Typography>
+          <Typography variant="small" color="dim">
             {lastPlayedAt ? `Last played ${shortDate(lastPlayedAt)}` : "Not played yet"}
-          </Text>
+          </Typography>
         </View>
       </View>
-    </Touch>
+    </Touchable>
   );
 
   return (
@@ -53,7 +56,7 @@ export default function LibraryScreen() {
       ) : (
         <>
           <View className="p-4">
-            <Segments label="Sort by" options={ORDERS} value={order} nameOf={orderName} onChange={setOrder} />
+            <SegmentedControl label="Sort by" options={ORDERS} value={order} nameOf={orderName} onChange={setOrder} />
           </View>
           {/* A new order is a new list, which starts at its top. */}
           <RowList key={order} data={games} renderItem={renderItem} />

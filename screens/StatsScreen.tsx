@@ -1,16 +1,16 @@
-import { Text, View } from "react-native";
-import Bar from "@/components/Bar";
+import { View } from "react-native";
+import BarChartRow from "@/components/BarChartRow";
 import Card from "@/components/Card";
 import EntryRow from "@/components/EntryRow";
-import Figure from "@/components/Figure";
 import FirstEntryPrompt from "@/components/FirstEntryPrompt";
 import Page from "@/components/Page";
 import PageScroll from "@/components/PageScroll";
 import Section from "@/components/Section";
+import StatCard from "@/components/StatCard";
+import Typography from "@/components/Typography";
 import { useEntries } from "@/hooks/useOnScreen";
 import { ENTRY_TYPES } from "@/journal/entry";
 import { formatCount } from "@/journal/formatCount";
-import { gamesOf, shownName } from "@/journal/games";
 import { completionPercent, statsOf } from "@/journal/stats";
 import { capitalized, playTime } from "@/utils/text";
 
@@ -28,10 +28,10 @@ export default function StatsScreen() {
           <>
             <View className="flex-row flex-wrap gap-2">
               <View className="w-full">
-                <Figure testID="total-entries" value={overall.total} label="Total entries" />
+                <StatCard testID="total-entries" value={overall.total} label="Total entries" />
               </View>
               {types.map(({ id, label, tally }) => (
-                <Figure key={id} testID={`total-${id}`} value={tally.total} label={label} />
+                <StatCard key={id} testID={`total-${id}`} value={tally.total} label={label} />
               ))}
             </View>
             <Section title="Completion rate">
@@ -39,7 +39,7 @@ export default function StatsScreen() {
                 {[{ id: "overall", label: "Overall", tally: overall }, ...types].map(({ id, label, tally }) => {
                   const percent = completionPercent(tally);
                   return (
-                    <Bar
+                    <BarChartRow
                       key={id}
                       testID={`completion-${id}`}
                       label={label}
@@ -53,21 +53,21 @@ export default function StatsScreen() {
             </Section>
             {topGames.length === 0 ? (
               <Card>
-                <Text className="text-center text-base font-semibold text-dim">
+                <Typography color="dim" className="text-center">
                   Log a played session with a duration to see your longest sessions and top games.
-                </Text>
+                </Typography>
               </Card>
             ) : (
               <>
                 <Section title="Longest sessions">
                   {longestSessions.map((entry) => (
-                    <EntryRow key={entry.id} entry={entry} game={shownName(gamesOf(entries), entry.game)} dated />
+                    <EntryRow key={entry.id} entry={entry} dated />
                   ))}
                 </Section>
                 <Section title="Top games">
                   <Card>
                     {topGames.map(({ key, name, totalMin }) => (
-                      <Bar
+                      <BarChartRow
                         key={key}
                         testID="top-game"
                         label={name}

@@ -2,18 +2,18 @@ import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import { useScrollToTop } from "@react-navigation/native";
 import type { FlashListRef } from "@shopify/flash-list";
 import { format } from "date-fns/format";
-import { useEffect, useEffectEvent, useRef, useState } from "react";
-import { Text, View } from "react-native";
+import { useEffect, useEffectEvent, useRef } from "react";
+import { View } from "react-native";
 import EntryRow from "@/components/EntryRow";
 import FirstEntryPrompt from "@/components/FirstEntryPrompt";
 import NewEntryButton from "@/components/NewEntryButton";
 import Page from "@/components/Page";
 import PageScroll from "@/components/PageScroll";
 import RowList from "@/components/RowList";
+import Typography from "@/components/Typography";
 import { useGrowingLimit } from "@/hooks/useGrowingLimit";
 import { useEntries, useToday } from "@/hooks/useOnScreen";
 import { shiftDay } from "@/journal/days";
-import { gamesOf, shownName } from "@/journal/games";
 import { firstBefore } from "@/journal/order";
 import { withHeaders, type TimelineItem } from "@/journal/timeline";
 import type { TabParams } from "@/types/navigation";
@@ -25,7 +25,7 @@ export default function TimelineScreen({ route }: BottomTabScreenProps<TabParams
   const entries = useEntries();
   const today = useToday();
   const list = useRef<FlashListRef<TimelineItem>>(null);
-  const [loaded, setLoaded] = useState(false);
+  const loaded = useRef(false);
   useScrollToTop(list);
 
   // The rows always reach today, however many lie in the future.
@@ -34,37 +34,35 @@ export default function TimelineScreen({ route }: BottomTabScreenProps<TabParams
   const items = withHeaders(entries.slice(0, upcoming + limit));
 
   const todayRequest = route.params?.todayRequest;
-  const scrollToToday = useEffectEvent(() => {
+  const scrollToToday = (): void => {
+    if (!loaded.current || todayRequest === undefined) return;
     const index = items.findIndex(
       (item) => item.kind !== "entry" && item.start <= today && (item.kind === "day" || upcoming === 0),
     );
     if (index < 0) list.current?.scrollToEnd({ animated: false });
     else void list.current?.scrollToIndex({ index, animated: false });
-  });
-  useEffect(() => {
-    if (loaded && todayRequest !== undefined) scrollToToday();
-  }, [loaded, todayRequest]);
+  };
+  const onRequest = useEffectEvent(scrollToToday);
+  useEffect(() => onRequest(), [todayRequest]);
 
   const renderItem = ({ item }: { item: TimelineItem }) => {
     if (item.kind === "entry") {
-      return (
-        <View className="pb-2">
-          <EntryRow entry={item.entry} game={shownName(gamesOf(entries), item.entry.game)} />
-        </View>
-      );
+      return <EntryRow entry={item.entry} />;
     }
     return item.kind === "month" ? (
-      <Text role="heading" aria-level={2} className="pt-4 font-display text-xl text-white">
+      <Typography role="heading" aria-level={2} variant="heading" className="pt-4">
         {format(item.start, "MMMM yyyy")}
-      </Text>
+      </Typography>
     ) : (
-      <Text
+      <Typography
         role="heading"
         aria-level={3}
-        className={`py-2 text-sm font-bold ${item.start === today ? "text-accent" : "text-dim"}`}
+        variant="small"
+        color={item.start === today ? "accent" : "dim"}
+        className="py-2"
       >
         {dayHeading(item.start, today)}
-      </Text>
+      </Typography>
     );
   };
 
@@ -83,7 +81,10 @@ export default function TimelineScreen({ route }: BottomTabScreenProps<TabParams
           onEndReached={grow}
           // Room for the last row to scroll clear of the floating button.
           ListFooterComponent={<View className="h-16" />}
-          onLoad={() => setLoaded(true)}
+          onLoad={() => {
+            loaded.current = true;
+            scrollToToday();
+          }}
         />
       )}
       <NewEntryButton />

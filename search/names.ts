@@ -31,7 +31,7 @@ function corpusOfNames<Item extends Named>(items: Item[]): Corpus<NameDoc<Item>>
  * The games or tags that fit every typed word, best first, by the same rules as entries: those that match at the
  * starts of words, then those that come close, then, unless `strict`, those that match only inside a word.
  */
-export function narrowByName<Item extends Named>(items: Item[], typed: string, { strict = false } = {}): Item[] {
+export function searchNames<Item extends Named>(items: Item[], typed: string, { strict = false } = {}): Item[] {
   if (typed.trim() === "") return items;
   const search = new TextSearch(corpusOfNames(items), typed);
   const { docs, grades } = search.matches;

@@ -1,4 +1,4 @@
-import { rememberByText } from "@/journal/remember";
+import { memoize } from "@/journal/memoize";
 import { descending } from "./descending";
 import { fitOfGrade, isSingleLetter, type Matches } from "./find";
 import type { Corpus, Indexed } from "./indexing/corpus";
@@ -14,7 +14,7 @@ const MOST_TERMS = 12;
 const FARTHEST = 500;
 
 const bareName = (name: string): string => wordsOf(fold(name)).join(" ");
-const bareGame = rememberByText(bareName);
+const bareGame = memoize(bareName);
 
 /** For each token, one bit for each term that it holds; and for each term, its fit in each token. */
 function termTables(

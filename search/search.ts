@@ -1,8 +1,8 @@
 import type { Entry } from "@/journal/entry";
+import { applyFilter } from "./applyFilter";
 import { isActive, type Filter, type GroupName } from "./filter";
 import type { Scope } from "./filters/group";
 import type { Doc, SearchIndex } from "./indexing/searchIndex";
-import { narrow } from "./narrow";
 import { sortDocs, type Sort } from "./sort";
 import { TextSearch } from "./textSearch";
 import { totalsOf, type Totals } from "./totals";
@@ -36,14 +36,14 @@ export function searchText({ corpus }: SearchIndex, keyword: string): TextSearch
 
 /** Filters and ranks. */
 export function resultsOf(text: TextSearch<Doc> | null, filter: Filter, sort: Sort, scope: Scope): Results {
-  const { docs, eligibleFor } = narrow(text?.matches.docs ?? scope.index.docs, filter, scope);
+  const { docs, eligibleFor } = applyFilter(text?.matches.docs ?? scope.index.docs, filter, scope);
   return {
     ...totalsOf(docs),
     count: docs.length,
     eligibleFor,
     matches: (limit) =>
       entriesOf(text && sort === "best" ? text.rankMatches(docs, limit) : sortDocs(docs, sort, limit)),
-    closeMatches: () => (text ? entriesOf(text.rankClose(narrow(text.close.candidates, filter, scope).docs)) : []),
+    closeMatches: () => (text ? entriesOf(text.rankClose(applyFilter(text.close.candidates, filter, scope).docs)) : []),
     showsClose: docs.length === 0 || (docs.length < FEW && !text?.isOneWord(docs)),
   };
 }

@@ -1,11 +1,11 @@
 import type { Entry } from "@/journal/entry";
 import { latestGames } from "@/journal/games";
 import { hashtag, tagsByUse } from "@/journal/tags";
+import { applyFilter } from "./applyFilter";
 import { NO_FILTER, type Filter } from "./filter";
 import type { Scope } from "./filters/group";
 import { withName } from "./filters/selection";
-import { narrowByName } from "./names";
-import { narrow } from "./narrow";
+import { searchNames } from "./names";
 
 const MOST = 4;
 
@@ -41,11 +41,11 @@ function candidatesOf(entries: Entry[]): Candidate[] {
 export function suggestionsFor(filter: Filter, scope: Scope): Suggestion[] {
   const { entries, docs } = scope.index;
   if (filter.keyword.trim() === "") return [];
-  return narrowByName(candidatesOf(entries), filter.keyword, { strict: true })
+  return searchNames(candidatesOf(entries), filter.keyword, { strict: true })
     .slice(0, MOST)
     .map(({ name, choose }) => {
       const chosen = choose({ ...filter, keyword: "" });
-      return { name, filter: chosen, count: narrow(docs, chosen, scope).docs.length };
+      return { name, filter: chosen, count: applyFilter(docs, chosen, scope).docs.length };
     })
     .filter(({ count }) => count > 0);
 }

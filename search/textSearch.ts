@@ -1,6 +1,6 @@
 import { closeTermsOf, type CloseTerm } from "./close/closeTerms";
-import { rankClose } from "./close/rankClose";
 import { findHits, type Hits } from "./close/hits";
+import { rankClose } from "./close/rankClose";
 import { findMatches, fitOfGrade, type Matches } from "./find";
 import { docsIn, type Corpus, type Indexed } from "./indexing/corpus";
 import { Lookup } from "./lookup";

@@ -1,8 +1,8 @@
+import { applyFilter } from "./applyFilter";
 import { foundWords } from "./close/foundWords";
 import { activeGroups, groupLabel, NO_FILTER, type Filter, type GroupName } from "./filter";
 import type { Scope } from "./filters/group";
 import type { Doc } from "./indexing/searchIndex";
-import { narrow } from "./narrow";
 import { keywordKey } from "./parse";
 import { isFiller } from "./text/fillers";
 import type { TextSearch } from "./textSearch";
@@ -21,7 +21,7 @@ export interface WayOut {
 
 /** The ways to let some of these documents in by dropping groups, none of which could be spared. The fewest come first. */
 function loosenings(docs: Doc[], filter: Filter, scope: Scope): WayOut[] {
-  const { groups, faults } = narrow(docs, filter, scope);
+  const { groups, faults } = applyFilter(docs, filter, scope);
   const failing = new Array<number>(1 << groups.length).fill(0);
   if (groups.length === 0) failing[0] = docs.length;
   else for (let at = 0; at < docs.length; at++) failing[faults[at]]++;
@@ -39,7 +39,7 @@ function loosenings(docs: Doc[], filter: Filter, scope: Scope): WayOut[] {
 /** The keyword as the best close matches have it: respelled, and without the words that they lack. */
 function rewordings(text: TextSearch<Doc>, filter: Filter, scope: Scope): string[] {
   const { terms, hits, candidates } = text.close;
-  const pools = new Set([narrow(candidates, filter, scope).docs, candidates]);
+  const pools = new Set([applyFilter(candidates, filter, scope).docs, candidates]);
   const keywords = [...pools]
     .flatMap((pool) => text.rankClose(pool).slice(0, MOST_REWORDINGS))
     .map(({ slot }) => foundWords(text.corpus.text, terms, hits, slot))
@@ -56,7 +56,7 @@ export function waysOut(text: TextSearch<Doc> | null, filter: Filter, scope: Sco
   const reworded = rewordings(text, filter, scope).flatMap((keyword) =>
     loosenings(text.retyped(keyword).matches.docs, { ...filter, keyword }, scope).slice(0, 1),
   );
-  const count = activeGroups(filter).length > 0 ? narrow(docs, filter, scope).docs.length : 0;
+  const count = activeGroups(filter).length > 0 ? applyFilter(docs, filter, scope).docs.length : 0;
   return [
     ...asTyped,
     ...reworded.filter(({ dropped }) => dropped.length === 0 || asTyped.length === 0),

@@ -1,10 +1,10 @@
 import type { Status } from "@/journal/entry";
 
-export type MomentMode = "date" | "time" | "datetime";
+export type DateTimeMode = "date" | "time" | "datetime";
 
-export interface MomentPickerProps {
+export interface DateTimeFieldProps {
   label: string;
-  mode: MomentMode;
+  mode: DateTimeMode;
   /** Null when none is chosen, and invalid while a browser's field is only partly filled in. */
   value: Date | null;
   onChange: (value: Date) => void;

@@ -27,7 +27,7 @@ export interface Damage {
 }
 
 /** The platform's store of texts. A single `set` is the only step that is assumed to be atomic. */
-export interface Device {
+export interface StorageBackend {
   getMany(names: string[]): Promise<(string | null)[]>;
   set(name: string, text: string): Promise<void>;
   removeMany(names: string[]): Promise<void>;

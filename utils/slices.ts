@@ -1,4 +1,4 @@
-import type { OnProgress, Work } from "@/types/work";
+import type { OnProgress, Work } from "@/journal/work";
 
 /** On a phone each pause lasts until the next frame, so a slice takes most of a frame's 16.7 ms. */
 const SLICE_MS = 12;

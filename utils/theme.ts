@@ -7,6 +7,7 @@ const SHARED = {
   page: "#000000",
   text: "#FFFFFF",
   dim: "#A3A3A3",
+  faint: "#808080",
   raised: "#1A1A1A",
   danger: "#FF6367",
   info: "#51A2FF",

@@ -1,18 +1,18 @@
 import { useIsFocused } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import { useEffect, useState } from "react";
-import { Text, View } from "react-native";
+import { View } from "react-native";
 import ActionButton from "@/components/ActionButton";
 import BackButton from "@/components/BackButton";
 import Notice from "@/components/Notice";
 import Page from "@/components/Page";
-import Touch from "@/components/Touch";
+import Touchable from "@/components/Touchable";
+import Typography from "@/components/Typography";
+import { showDialog, reportSaveFailure } from "@/hooks/useDialogs";
 import { useEntries, useWaitingDraft } from "@/hooks/useOnScreen";
 import { useOpenEditor } from "@/hooks/useOpenEditor";
-import { ask, reportSaveFailure } from "@/hooks/useQuestion";
 import { deleteEntry } from "@/hooks/useStored";
 import type { Entry } from "@/journal/entry";
-import { gamesOf, shownName } from "@/journal/games";
 import { haptics } from "@/services/haptics";
 import type { StackParams } from "@/types/navigation";
 import { capitalized } from "@/utils/text";
@@ -20,7 +20,7 @@ import EntryReader from "./EntryReader";
 import Neighbours from "./Neighbours";
 
 async function confirmDelete({ id, title }: Entry): Promise<void> {
-  const confirmed = await ask({
+  const confirmed = await showDialog({
     title: "Delete this entry?",
     message: `“${title}” will be gone for good.`,
     choices: [{ id: "delete", label: "Delete", destructive: true }],
@@ -50,11 +50,11 @@ export default function DetailScreen({ route, navigation }: NativeStackScreenPro
       title={capitalized(entry.type)}
       left={<BackButton />}
       right={
-        <Touch onPress={() => confirmDelete(entry)} className="justify-center px-2">
-          <Text maxFontSizeMultiplier={1.3} className="text-sm font-bold text-dim">
+        <Touchable onPress={() => confirmDelete(entry)} className="justify-center px-2">
+          <Typography maxFontSizeMultiplier={1.3} variant="small" color="dim">
             Delete
-          </Text>
-        </Touch>
+          </Typography>
+        </Touchable>
       }
     >
       {draft?.entryId === id && (
@@ -65,7 +65,6 @@ export default function DetailScreen({ route, navigation }: NativeStackScreenPro
       <EntryReader
         key={entry.id}
         entry={entry}
-        game={shownName(gamesOf(entries), entry.game)}
         marker={marker}
         footer={
           <Neighbours

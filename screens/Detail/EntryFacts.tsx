@@ -1,8 +1,9 @@
 import { format } from "date-fns/format";
 import type { ReactNode } from "react";
-import { Text, View } from "react-native";
+import { View } from "react-native";
 import Card from "@/components/Card";
 import StatusTag from "@/components/StatusTag";
+import Typography from "@/components/Typography";
 import { useIs24Hour } from "@/hooks/useClock";
 import type { Entry } from "@/journal/entry";
 import { clockTime, playTime, shortDate } from "@/utils/text";
@@ -19,21 +20,21 @@ export default function EntryFacts({ entry, children }: { entry: Entry; children
     <>
       <Card>
         <View className="flex-row items-center justify-between">
-          <Text className="text-base font-semibold text-dim">Status</Text>
+          <Typography color="dim">Status</Typography>
           <StatusTag status={entry.status} />
         </View>
         {facts.map(([name, value]) => (
           <View key={name} className="flex-row justify-between gap-4">
-            <Text className="text-base font-semibold text-dim">{name}</Text>
-            <Text className="shrink text-right text-base font-bold text-white">{value}</Text>
+            <Typography color="dim">{name}</Typography>
+            <Typography className="shrink text-right">{value}</Typography>
           </View>
         ))}
       </Card>
       {children}
-      <Text className="text-center text-xs font-semibold text-dim">
+      <Typography variant="caption" color="dim" className="text-center">
         Created {stamp(entry.createdAt)}
         {entry.updatedAt !== entry.createdAt && `\nUpdated ${stamp(entry.updatedAt)}`}
-      </Text>
+      </Typography>
     </>
   );
 }

@@ -1,9 +1,11 @@
 import { useEffect, useRef, useState, type ReactNode } from "react";
-import { ScrollView, Text, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import Badge from "@/components/Badge";
-import Marked from "@/components/Marked";
-import Touch from "@/components/Touch";
+import HighlightedText from "@/components/HighlightedText";
+import Touchable from "@/components/Touchable";
+import TypeBadge from "@/components/TypeBadge";
+import Typography from "@/components/Typography";
+import { useGameName } from "@/hooks/useGameName";
 import { useOpenSearch } from "@/hooks/useOpenSearch";
 import type { Entry } from "@/journal/entry";
 import { hashPrefix, hashtag } from "@/journal/tags";
@@ -20,8 +22,6 @@ const READING_LINE = 0.35;
 
 interface Props {
   entry: Entry;
-  /** The spelling of the game to show. */
-  game: string;
   marker?: Marker;
   /** What follows the entry, and what stands in the bar below it. */
   footer: ReactNode;
@@ -29,9 +29,10 @@ interface Props {
 }
 
 /** An entry, opened at the passage that answers the search. */
-export default function EntryReader({ entry, game, marker, footer, action }: Props) {
+export default function EntryReader({ entry, marker, footer, action }: Props) {
   const openSearch = useOpenSearch();
   const { bottom } = useSafeAreaInsets();
+  const game = useGameName(entry.game);
   const marks = marksOf({ ...entry, game }, marker);
   const stops = highlightsIn(entry.notes, marks.notes);
   const opening = bestPassage(entry.notes, marks)?.anchors[0].start ?? 0;
@@ -58,21 +59,21 @@ export default function EntryReader({ entry, game, marker, footer, action }: Pro
         contentContainerClassName="gap-4 p-4"
       >
         <View className="-mb-2 flex-row gap-3">
-          <Badge type={entry.type} />
+          <TypeBadge type={entry.type} />
           <View className="flex-1 items-start">
-            <Text selectable className="max-w-full text-left text-2xl font-bold text-white">
-              <Marked runs={runsIn(entry.title, marks.title)} />
-            </Text>
-            <Touch
+            <Typography selectable variant="entryTitle" className="max-w-full text-left">
+              <HighlightedText runs={runsIn(entry.title, marks.title)} />
+            </Typography>
+            <Touchable
               testID="search-game"
               aria-label={`Search in ${game}`}
               onPress={() => openSearch({ games: { include: [game], exclude: [] } })}
               className="max-w-full pt-0.5"
             >
-              <Text className="text-left text-lg font-semibold text-accent">
-                <Marked runs={runsIn(game, marks.game)} />
-              </Text>
-            </Touch>
+              <Typography variant="large" color="accent" className="text-left">
+                <HighlightedText runs={runsIn(game, marks.game)} />
+              </Typography>
+            </Touchable>
           </View>
         </View>
         {entry.notes !== "" && <Notes text={entry.notes} stops={stops} current={current} onPlaced={setTarget} />}
@@ -84,21 +85,21 @@ export default function EntryReader({ entry, game, marker, footer, action }: Pro
             className="flex-row flex-wrap gap-2"
           >
             {entry.tags.map((tag, at) => (
-              <Touch
+              <Touchable
                 key={tag}
                 aria-label={`Search for ${hashtag(tag)}`}
                 onPress={() => openSearch({ tags: { include: [tag], exclude: [], all: false } })}
                 className="max-w-full justify-center rounded-full bg-white/10 px-4"
               >
-                <Text className="text-center text-sm font-bold text-white">
-                  <Marked
+                <Typography variant="small" className="text-center">
+                  <HighlightedText
                     runs={runsIn(hashtag(tag), marks.tags[at], {
                       start: hashPrefix(tag).length,
                       end: hashtag(tag).length,
                     })}
                   />
-                </Text>
-              </Touch>
+                </Typography>
+              </Touchable>
             ))}
           </View>
         )}

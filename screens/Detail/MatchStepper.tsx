@@ -1,7 +1,8 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronUp from "lucide-react-native/icons/chevron-up";
-import { Text, View } from "react-native";
+import { View } from "react-native";
 import IconButton from "@/components/IconButton";
+import Typography from "@/components/Typography";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { formatCount } from "@/journal/formatCount";
 
@@ -23,14 +24,9 @@ export default function MatchStepper({ current, count, onChange }: Props) {
         label="Previous match"
         onPress={() => onChange((current + count - 1) % count)}
       />
-      <Text
-        testID="match-place"
-        role="status"
-        aria-live="polite"
-        className="min-w-14 text-center text-base font-bold text-white"
-      >
+      <Typography testID="match-place" role="status" aria-live="polite" className="min-w-14 text-center">
         {place}
-      </Text>
+      </Typography>
       <IconButton repeatable icon={ChevronDown} label="Next match" onPress={() => onChange((current + 1) % count)} />
     </View>
   );

@@ -1,5 +1,6 @@
-import { Text, View } from "react-native";
-import Touch from "@/components/Touch";
+import { View } from "react-native";
+import Touchable from "@/components/Touchable";
+import Typography from "@/components/Typography";
 import type { Entry } from "@/journal/entry";
 import { neighboursInGame } from "@/journal/games";
 import { shortDate } from "@/utils/text";
@@ -28,18 +29,22 @@ export default function Neighbours({
         return (
           <View key={side} className="flex-1">
             {other && (
-              <Touch
+              <Touchable
                 testID={`entry-${side}`}
                 aria-label={`The entry ${side} in this game: ${other.title}`}
                 onPress={() => onOpen(other.id)}
                 className="grow rounded-3xl bg-white/10 px-4 py-3"
               >
-                <Text className={`text-sm font-bold text-accent ${align}`}>{label}</Text>
-                <Text numberOfLines={2} className={`text-base font-bold text-white ${align}`}>
+                <Typography variant="small" color="accent" className={align}>
+                  {label}
+                </Typography>
+                <Typography numberOfLines={2} className={align}>
                   {other.title}
-                </Text>
-                <Text className={`text-xs font-semibold text-dim ${align}`}>{shortDate(other.occurredAt)}</Text>
-              </Touch>
+                </Typography>
+                <Typography variant="caption" color="dim" className={align}>
+                  {shortDate(other.occurredAt)}
+                </Typography>
+              </Touchable>
             )}
           </View>
         );

@@ -1,11 +1,10 @@
 import { useEffect, useState } from "react";
-import { Text, View } from "react-native";
+import { View } from "react-native";
 import Card from "@/components/Card";
-import Marked from "@/components/Marked";
+import HighlightedText from "@/components/HighlightedText";
+import Typography from "@/components/Typography";
 import { runsIn } from "@/search/present/highlight";
 import type { Range } from "@/search/text/ranges";
-
-const TEXT = "text-base text-white";
 
 interface Props {
   text: string;
@@ -26,19 +25,20 @@ export default function Notes({ text, stops, current, onPlaced }: Props) {
   return (
     <Card onLayout={({ nativeEvent }) => setTop(nativeEvent.layout.y)}>
       <View>
-        <Text selectable className={TEXT}>
-          <Marked runs={runsIn(text, stops)} current={stops.length > 1 ? current : undefined} />
-        </Text>
+        <Typography selectable variant="notes">
+          <HighlightedText runs={runsIn(text, stops)} current={stops.length > 1 ? current : undefined} />
+        </Typography>
         {/* A phone cannot measure a word inside a text, so an unseen copy of what precedes it is measured. */}
         {current >= 0 && lead?.stop !== current && (
-          <Text
+          <Typography
             key={current}
             aria-hidden
             onLayout={({ nativeEvent }) => setLead({ stop: current, height: nativeEvent.layout.height })}
-            className={`absolute inset-x-0 opacity-0 ${TEXT}`}
+            variant="notes"
+            className="absolute inset-x-0 opacity-0"
           >
             {text.slice(0, stops[current].start)}.
-          </Text>
+          </Typography>
         )}
       </View>
     </Card>

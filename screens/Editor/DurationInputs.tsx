@@ -1,6 +1,7 @@
 import { useRef, type Ref } from "react";
-import { Text, View, type TextInput } from "react-native";
-import TextBox from "@/components/TextBox";
+import { View, type TextInput } from "react-native";
+import TextField from "@/components/TextField";
+import Typography from "@/components/Typography";
 import type { EntryForm } from "@/journal/form";
 import type { ChangeForm } from "./useEditor";
 
@@ -11,15 +12,13 @@ interface Props {
   hoursRef: Ref<TextInput>;
 }
 
-const UNIT = "mr-2 text-base font-bold text-dim";
-
 /** An iOS number pad has no Return key. With `enterKeyHint` it gets a bar with that button. */
 export default function DurationInputs({ form, invalid, onChange, hoursRef }: Props) {
   const minutesRef = useRef<TextInput>(null);
   const shared = { invalid, selectTextOnFocus: true, className: "flex-1" };
   return (
     <View className="flex-row items-center gap-2">
-      <TextBox
+      <TextField
         {...shared}
         ref={hoursRef}
         testID="field-hours"
@@ -29,8 +28,10 @@ export default function DurationInputs({ form, invalid, onChange, hoursRef }: Pr
         value={form.hours}
         onChangeText={(hours) => onChange({ hours })}
       />
-      <Text className={UNIT}>h</Text>
-      <TextBox
+      <Typography color="dim" className="mr-2">
+        h
+      </Typography>
+      <TextField
         {...shared}
         ref={minutesRef}
         testID="field-minutes"
@@ -40,7 +41,9 @@ export default function DurationInputs({ form, invalid, onChange, hoursRef }: Pr
         value={form.minutes}
         onChangeText={(minutes) => onChange({ minutes })}
       />
-      <Text className={UNIT}>min</Text>
+      <Typography color="dim" className="mr-2">
+        min
+      </Typography>
     </View>
   );
 }

@@ -1,15 +1,17 @@
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import { isValid } from "date-fns/isValid";
 import { useEffect, useEffectEvent, useRef } from "react";
-import { Text, View, type TextInput } from "react-native";
+import { View, type TextInput } from "react-native";
 import ActionButton from "@/components/ActionButton";
-import MomentPicker from "@/components/MomentPicker";
+import DateTimeField from "@/components/DateTimeField";
+import Field from "@/components/Field";
 import Notice from "@/components/Notice";
 import Page from "@/components/Page";
 import PageScroll from "@/components/PageScroll";
-import Segments from "@/components/Segments";
-import TextBox from "@/components/TextBox";
-import Touch from "@/components/Touch";
+import SegmentedControl from "@/components/SegmentedControl";
+import TextField from "@/components/TextField";
+import Touchable from "@/components/Touchable";
+import Typography from "@/components/Typography";
 import { parseDuration } from "@/journal/duration";
 import { countCharacters, ENTRY_TYPES, LIMITS } from "@/journal/entry";
 import { FORM_FIELDS, withType, type FormField } from "@/journal/form";
@@ -18,7 +20,6 @@ import { explainSaveFailure } from "@/services/storage/errors";
 import type { StackParams } from "@/types/navigation";
 import { capitalized, playTime } from "@/utils/text";
 import DurationInputs from "./DurationInputs";
-import Field from "@/components/Field";
 import GameSuggestions from "./GameSuggestions";
 import RestoredNotice from "./RestoredNotice";
 import StartedYesterday from "./StartedYesterday";
@@ -49,11 +50,9 @@ export default function EditorScreen({ route, navigation }: NativeStackScreenPro
       modal
       title={id === null ? "New entry" : "Edit entry"}
       left={
-        <Touch testID="cancel-entry" onPress={() => navigation.goBack()} className="justify-center px-2">
-          <Text maxFontSizeMultiplier={1.2} className="text-base font-bold text-white">
-            Cancel
-          </Text>
-        </Touch>
+        <Touchable testID="cancel-entry" onPress={() => navigation.goBack()} className="justify-center px-2">
+          <Typography maxFontSizeMultiplier={1.2}>Cancel</Typography>
+        </Touchable>
       }
       right={<ActionButton testID="save-entry" label="Save" className="mr-2" onPress={save} />}
     >
@@ -64,7 +63,7 @@ export default function EditorScreen({ route, navigation }: NativeStackScreenPro
       )}
       <PageScroll ref={scrollRef}>
         {restored && <RestoredNotice occurredAt={form.occurredAt} onStartFresh={startFresh} />}
-        <Segments
+        <SegmentedControl
           label="Type"
           options={ENTRY_TYPES}
           value={form.type}
@@ -72,7 +71,7 @@ export default function EditorScreen({ route, navigation }: NativeStackScreenPro
           onChange={(type) => change((before) => withType(before, type))}
         />
         <Field label="Title" {...checked("title")}>
-          <TextBox
+          <TextField
             testID="field-title"
             label="Title"
             placeholder="What happened?"
@@ -84,7 +83,7 @@ export default function EditorScreen({ route, navigation }: NativeStackScreenPro
           />
         </Field>
         <Field label="Game" {...checked("game")}>
-          <TextBox
+          <TextField
             ref={gameInput}
             testID="field-game"
             label="Game"
@@ -110,7 +109,7 @@ export default function EditorScreen({ route, navigation }: NativeStackScreenPro
           <StatusPicker value={form.status} onChange={(status) => change({ status, statusChosen: true })} />
         </Field>
         <Field label="Date and time" {...checked("occurredAt")}>
-          <MomentPicker
+          <DateTimeField
             testID="field-when"
             label="Date and time"
             mode="datetime"
@@ -131,7 +130,7 @@ export default function EditorScreen({ route, navigation }: NativeStackScreenPro
           hint={`${formatCount(countCharacters(form.notes))} of ${formatCount(LIMITS.notes)}`}
           {...checked("notes")}
         >
-          <TextBox
+          <TextField
             testID="field-notes"
             label="Notes"
             placeholder="Anything that you'll want to find again"

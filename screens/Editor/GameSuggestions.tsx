@@ -3,7 +3,7 @@ import Chip from "@/components/Chip";
 import ChipRow from "@/components/ChipRow";
 import { useStored } from "@/hooks/useStored";
 import { gameKey, latestGames, type Game } from "@/journal/games";
-import { narrowByName } from "@/search/names";
+import { searchNames } from "@/search/names";
 import { haptics } from "@/services/haptics";
 
 const MOST = 6;
@@ -16,7 +16,7 @@ export default function GameSuggestions({ typed, onPick }: { typed: string; onPi
   const [games] = useState(gamesNow);
   if (games.length === 0) return null;
   const key = gameKey(typed);
-  const offered = narrowByName(games, typed).slice(0, MOST);
+  const offered = searchNames(games, typed).slice(0, MOST);
   return (
     <ChipRow label="Your games">
       {offered.map((game) => (

@@ -1,10 +1,11 @@
 import { Picker } from "@react-native-picker/picker";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { useState } from "react";
-import { Keyboard, Text } from "react-native";
-import Glyph from "@/components/Glyph";
+import { Keyboard } from "react-native";
+import Icon from "@/components/Icon";
 import Sheet from "@/components/Sheet";
-import Touch from "@/components/Touch";
+import Touchable from "@/components/Touchable";
+import Typography from "@/components/Typography";
 import { usePalette } from "@/hooks/useSettings";
 import { STATUSES, type Status } from "@/journal/entry";
 import type { StatusPickerProps } from "@/types/pickers";
@@ -16,7 +17,7 @@ export default function StatusPicker({ value, onChange }: StatusPickerProps) {
   const [open, setOpen] = useState(false);
   return (
     <>
-      <Touch
+      <Touchable
         testID="field-status"
         aria-label={`Status, ${capitalized(value)}`}
         onPress={() => {
@@ -25,9 +26,9 @@ export default function StatusPicker({ value, onChange }: StatusPickerProps) {
         }}
         className="flex-row items-center justify-between rounded-2xl bg-white/10 px-4 py-3"
       >
-        <Text className="text-[17px] font-semibold text-white">{capitalized(value)}</Text>
-        <Glyph icon={ChevronDown} size={20} />
-      </Touch>
+        <Typography>{capitalized(value)}</Typography>
+        <Icon icon={ChevronDown} size={20} />
+      </Touchable>
       {open && (
         <Sheet title="Status" onClose={() => setOpen(false)}>
           <Picker<Status>

@@ -5,7 +5,7 @@ import ChipRow from "@/components/ChipRow";
 import { useStored } from "@/hooks/useStored";
 import type { EntryForm } from "@/journal/form";
 import { splitTags, tagsByUse } from "@/journal/tags";
-import { narrowByName } from "@/search/names";
+import { searchNames } from "@/search/names";
 
 const MOST = 6;
 
@@ -15,7 +15,7 @@ export default function TagSuggestions({ form, onPick }: { form: EntryForm; onPi
   const entries = useStored((state) => state.entries);
   const known = useMemo(() => tagsByUse(entries, game).map((name) => ({ name })), [entries, game]);
   const typed = splitTags(tagText).at(-1);
-  const offered = typed ? narrowByName(known, typed).filter(({ name }) => !tags.includes(name)) : [];
+  const offered = typed ? searchNames(known, typed).filter(({ name }) => !tags.includes(name)) : [];
   if (offered.length === 0) return null;
   return (
     <ChipRow label="Your tags">

@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import Chip from "@/components/Chip";
-import TextBox from "@/components/TextBox";
+import TextField from "@/components/TextField";
 import { withTagsEntered, type EntryForm } from "@/journal/form";
 import TagSuggestions from "./TagSuggestions";
 import type { ChangeForm } from "./useEditor";
@@ -16,7 +16,7 @@ interface Props {
 export default function TagsInput({ form, invalid, onChange, onStartTyping }: Props) {
   return (
     <>
-      <TextBox
+      <TextField
         testID="field-tags"
         label="Tags"
         placeholder="Type a tag, then Enter"

@@ -1,8 +1,8 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { AppState } from "react-native";
+import { showDialog, showAlert } from "@/hooks/useDialogs";
 import { markJustSaved } from "@/hooks/useJustSaved";
-import { ask, tell } from "@/hooks/useQuestion";
 import { useSettings } from "@/hooks/useSettings";
 import { isBlank, readForm, sameForm, type EntryForm, type FormErrors } from "@/journal/form";
 import { haptics } from "@/services/haptics";
@@ -32,7 +32,7 @@ function reportKept(edit: EditTransaction): void {
     changes && "The changes that were auto-saved are still in the entry.",
     draft && "The draft is still there, as it was last saved.",
   ].filter(Boolean);
-  if (kept.length > 0) tell("Couldn't discard everything — storage full?", kept.join(" "));
+  if (kept.length > 0) showAlert("Couldn't discard everything — storage full?", kept.join(" "));
 }
 
 export function useEditor(entryId: string | null): Editor {
@@ -68,7 +68,7 @@ export function useEditor(entryId: string | null): Editor {
   const leftover = !autoSave && edit.restored !== null && form !== edit.clean;
   usePreventRemove(dirty || leftover, async ({ data }) => {
     if (edit.isOver()) return navigation.dispatch(data.action);
-    const confirmed = await ask({
+    const confirmed = await showDialog({
       title: "Discard changes?",
       message: entryId ? "The entry goes back to how it was when you opened it." : "This entry hasn't been saved.",
       choices: [{ id: "discard", label: "Discard", destructive: true }],

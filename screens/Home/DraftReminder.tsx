@@ -1,5 +1,6 @@
-import { Text, View } from "react-native";
-import Touch from "@/components/Touch";
+import { View } from "react-native";
+import Touchable from "@/components/Touchable";
+import Typography from "@/components/Typography";
 import { useWaitingDraft } from "@/hooks/useOnScreen";
 import { useOpenEditor } from "@/hooks/useOpenEditor";
 import { draftTitle } from "@/journal/draft";
@@ -9,18 +10,20 @@ export default function DraftReminder() {
   const openEditor = useOpenEditor();
   if (!draft) return null;
   return (
-    <Touch
+    <Touchable
       testID="resume-draft"
       onPress={() => openEditor(draft.entryId)}
       className="flex-row items-center gap-3 rounded-3xl bg-info-tint px-4 py-3"
     >
       <View className="flex-1">
-        <Text className="text-sm font-bold text-info">A draft is waiting</Text>
-        <Text numberOfLines={1} className="text-left text-base font-bold text-white">
+        <Typography variant="small" color="info">
+          A draft is waiting
+        </Typography>
+        <Typography numberOfLines={1} className="text-left">
           {draftTitle(draft)}
-        </Text>
+        </Typography>
       </View>
-      <Text className="text-base font-bold text-info">Resume</Text>
-    </Touch>
+      <Typography color="info">Resume</Typography>
+    </Touchable>
   );
 }

@@ -3,21 +3,21 @@ import Clock from "lucide-react-native/icons/clock";
 import Flame from "lucide-react-native/icons/flame";
 import ScrollText from "lucide-react-native/icons/scroll-text";
 import Settings from "lucide-react-native/icons/settings";
-import { Text, View } from "react-native";
+import { View } from "react-native";
 import Card from "@/components/Card";
 import EntryRow from "@/components/EntryRow";
-import Figure from "@/components/Figure";
 import FirstEntryPrompt from "@/components/FirstEntryPrompt";
-import Glyph from "@/components/Glyph";
+import Icon from "@/components/Icon";
 import IconButton from "@/components/IconButton";
 import NewEntryButton from "@/components/NewEntryButton";
 import Page from "@/components/Page";
 import PageScroll from "@/components/PageScroll";
 import Section from "@/components/Section";
-import Touch from "@/components/Touch";
+import StatCard from "@/components/StatCard";
+import Touchable from "@/components/Touchable";
+import Typography from "@/components/Typography";
 import { useEntries, useToday } from "@/hooks/useOnScreen";
 import { useOpenSearch } from "@/hooks/useOpenSearch";
-import { gamesOf, shownName } from "@/journal/games";
 import { dashboardOf } from "@/journal/stats";
 import { playTime } from "@/utils/text";
 import DraftReminder from "./DraftReminder";
@@ -46,20 +46,20 @@ export default function HomeScreen() {
     >
       <PageScroll>
         <View className="flex-row flex-wrap gap-2">
-          <Figure
+          <StatCard
             testID="today-play-time"
             value={playTime(todayMin)}
             label="Today's play time"
-            icon={<Glyph icon={Clock} color="accent" />}
+            icon={<Icon icon={Clock} color="accent" />}
           />
-          <Figure
+          <StatCard
             testID="active-quests"
             value={activeQuests}
             label="Active quests"
             onPress={() => openSearch({ types: ["quest"], statuses: ["playing"] })}
-            icon={<Glyph icon={ScrollText} color="info" />}
+            icon={<Icon icon={ScrollText} color="info" />}
           />
-          <Figure testID="streak" value={streak} label="Day streak" icon={<Glyph icon={Flame} color="gold" />} />
+          <StatCard testID="streak" value={streak} label="Day streak" icon={<Icon icon={Flame} color="gold" />} />
         </View>
         <DraftReminder />
         {entries.length === 0 ? (
@@ -68,19 +68,19 @@ export default function HomeScreen() {
           <Section
             title="Today"
             action={
-              <Touch onPress={seeAll} className="justify-center pl-4">
-                <Text className="text-base font-bold text-accent">See all</Text>
-              </Touch>
+              <Touchable onPress={seeAll} className="justify-center pl-4">
+                <Typography color="accent">See all</Typography>
+              </Touchable>
             }
           >
             {todaysEntries.slice(0, PREVIEW).map((entry) => (
-              <EntryRow key={entry.id} entry={entry} game={shownName(gamesOf(entries), entry.game)} />
+              <EntryRow key={entry.id} entry={entry} />
             ))}
             {todaysEntries.length === 0 && (
               <Card>
-                <Text className="text-center text-base font-semibold text-dim">
+                <Typography color="dim" className="text-center">
                   Nothing logged today. Tap + after you play.
-                </Text>
+                </Typography>
               </Card>
             )}
           </Section>

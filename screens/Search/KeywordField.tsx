@@ -1,19 +1,21 @@
 import Search from "lucide-react-native/icons/search";
 import X from "lucide-react-native/icons/x";
 import { useRef } from "react";
-import { Text, View, type TextInput, type TextInputProps } from "react-native";
-import Glyph from "@/components/Glyph";
+import { View, type TextInput, type TextInputProps } from "react-native";
+import Icon from "@/components/Icon";
 import IconButton from "@/components/IconButton";
-import TextBox from "@/components/TextBox";
-import { changeFilter, typeKeyword, useSearch } from "@/hooks/useSearch";
+import TextField from "@/components/TextField";
+import Typography from "@/components/Typography";
+import { changeFilter, commitKeyword, markUsed, typeKeyword, useSearch } from "@/hooks/useSearch";
 import { KEYWORD_LIMIT } from "@/search/parse";
 
-interface Props extends Pick<TextInputProps, "onFocus" | "onBlur"> {
-  onSubmit: () => void;
+function submit(): void {
+  commitKeyword();
+  markUsed();
 }
 
 /** The only part of the screen that renders on a keystroke. */
-export default function KeywordField({ onSubmit, onFocus, onBlur }: Props) {
+export default function KeywordField({ onFocus, onBlur }: Pick<TextInputProps, "onFocus" | "onBlur">) {
   const typed = useSearch((state) => state.typed);
   const input = useRef<TextInput>(null);
   const clear = (): void => {
@@ -23,7 +25,7 @@ export default function KeywordField({ onSubmit, onFocus, onBlur }: Props) {
   return (
     <View className="flex-1">
       <View className="justify-center">
-        <TextBox
+        <TextField
           ref={input}
           testID="search-keyword"
           label="Keyword"
@@ -38,12 +40,12 @@ export default function KeywordField({ onSubmit, onFocus, onBlur }: Props) {
           className="pl-11 pr-11"
           value={typed}
           onChangeText={typeKeyword}
-          onSubmitEditing={onSubmit}
+          onSubmitEditing={submit}
           onFocus={onFocus}
           onBlur={onBlur}
         />
         <View className="pointer-events-none absolute left-4">
-          <Glyph icon={Search} color="dim" size={20} />
+          <Icon icon={Search} color="dim" size={20} />
         </View>
         {typed !== "" && (
           <View className="absolute right-0">
@@ -52,9 +54,9 @@ export default function KeywordField({ onSubmit, onFocus, onBlur }: Props) {
         )}
       </View>
       {typed.length >= KEYWORD_LIMIT && (
-        <Text role="alert" className="pt-1 text-sm font-bold text-gold">
+        <Typography role="alert" variant="small" color="gold" className="pt-1">
           A keyword ends at {KEYWORD_LIMIT} characters.
-        </Text>
+        </Typography>
       )}
     </View>
   );

@@ -1,11 +1,11 @@
 import Check from "lucide-react-native/icons/check";
-import { Text } from "react-native";
-import Glyph from "@/components/Glyph";
-import Touch, { type TouchProps } from "@/components/Touch";
+import Icon from "@/components/Icon";
+import Touchable, { type TouchableProps } from "@/components/Touchable";
+import Typography from "@/components/Typography";
 import { formatCount } from "@/journal/formatCount";
 import { optionLook } from "./optionLook";
 
-interface Props extends Pick<TouchProps, "role" | "onPress" | "testID"> {
+interface Props extends Pick<TouchableProps, "role" | "onPress" | "testID"> {
   name: string;
   count?: number;
   checked?: boolean;
@@ -13,9 +13,9 @@ interface Props extends Pick<TouchProps, "role" | "onPress" | "testID"> {
 }
 
 export default function OptionRow({ name, count, checked, struck, role, onPress, testID }: Props) {
-  const { box, text, label } = optionLook(name, count, checked);
+  const { box, color, label } = optionLook(name, count, checked);
   return (
-    <Touch
+    <Touchable
       role={role}
       testID={testID}
       aria-checked={checked}
@@ -23,9 +23,15 @@ export default function OptionRow({ name, count, checked, struck, role, onPress,
       onPress={onPress}
       className={`flex-row items-center gap-2 rounded-2xl border px-4 py-3 ${box}`}
     >
-      <Text className={`flex-1 text-left text-base font-bold ${text} ${struck ? "line-through" : ""}`}>{name}</Text>
-      {checked && <Glyph icon={Check} color="page" size={20} />}
-      {count !== undefined && <Text className={`font-display text-base ${text}`}>{formatCount(count)}</Text>}
-    </Touch>
+      <Typography color={color} className={`flex-1 text-left ${struck ? "line-through" : ""}`}>
+        {name}
+      </Typography>
+      {checked && <Icon icon={Check} color="page" size={20} />}
+      {count !== undefined && (
+        <Typography variant="figure" color={color}>
+          {formatCount(count)}
+        </Typography>
+      )}
+    </Touchable>
   );
 }

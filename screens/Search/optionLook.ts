@@ -1,8 +1,9 @@
+import type { TextColor } from "@/components/Typography";
 import { entryCount } from "@/utils/text";
 
 interface OptionLook {
   box: string;
-  text: string;
+  color: TextColor;
   /** For a screen reader. */
   label: string;
 }
@@ -12,11 +13,11 @@ export function optionLook(
   name: string,
   count?: number,
   checked?: boolean,
-  { text, solid } = { text: "text-white", solid: "bg-accent" },
+  { color, solid }: { color: TextColor; solid: string } = { color: "text", solid: "bg-accent" },
 ): OptionLook {
   const label = count === undefined ? name : `${name}, ${entryCount(count)}`;
-  if (checked) return { label, box: `border-solid border-transparent ${solid}`, text: "text-black" };
+  if (checked) return { label, box: `border-solid border-transparent ${solid}`, color: "page" };
   return count === 0
-    ? { label, box: "border-dashed border-white/25", text: "text-white/50" }
-    : { label, box: "border-solid border-white/30", text };
+    ? { label, box: "border-dashed border-white/25", color: "faint" }
+    : { label, box: "border-solid border-white/30", color };
 }

@@ -1,9 +1,10 @@
 import { useState } from "react";
-import { Text, View } from "react-native";
+import { View } from "react-native";
 import ActionButton from "@/components/ActionButton";
-import Bar from "@/components/Bar";
+import BarChartRow from "@/components/BarChartRow";
 import Card from "@/components/Card";
 import Notice from "@/components/Notice";
+import Typography from "@/components/Typography";
 import { useExport } from "@/hooks/useExport";
 import { useSettleDraft } from "@/hooks/useOpenEditor";
 import { importBackup, type Progress } from "./importBackup";
@@ -27,11 +28,11 @@ export default function BackupSection({ outcome, report }: OutcomeProps) {
   // Messages come above the buttons, where the player is already looking.
   return (
     <Card>
-      <Text className="text-sm font-semibold text-dim">
+      <Typography variant="small" color="dim">
         Your journal is on this device only. Export it to keep a copy or to move to a new phone.
-      </Text>
+      </Typography>
       {progress && (
-        <Bar
+        <BarChartRow
           testID="import-progress"
           label={progress.step}
           figure={`${progress.percent}%`}

@@ -1,10 +1,11 @@
 import { useRef, useState } from "react";
-import { ScrollView, Text, type TextInput } from "react-native";
+import { ScrollView, type TextInput } from "react-native";
 import ActionButton from "@/components/ActionButton";
 import Notice from "@/components/Notice";
 import Sheet from "@/components/Sheet";
-import TextBox from "@/components/TextBox";
-import Touch from "@/components/Touch";
+import TextField from "@/components/TextField";
+import Touchable from "@/components/Touchable";
+import Typography from "@/components/Typography";
 import { startSearch } from "@/hooks/useSearch";
 import { eraseHistory } from "@/hooks/useStored";
 import { backupFiles } from "@/services/backupFiles";
@@ -46,9 +47,11 @@ export default function ClearHistory({ outcome, report }: OutcomeProps) {
   return (
     <>
       {outcome?.from === "clear" && <Notice {...outcome} />}
-      <Touch onPress={open} className="rounded-3xl bg-white/10 p-4">
-        <Text className="text-center text-lg font-bold text-danger">Clear all history</Text>
-      </Touch>
+      <Touchable onPress={open} className="rounded-3xl bg-white/10 p-4">
+        <Typography variant="large" color="danger" className="text-center">
+          Clear all history
+        </Typography>
+      </Touchable>
       {asking && (
         <Sheet
           title="Clear history?"
@@ -61,11 +64,11 @@ export default function ClearHistory({ outcome, report }: OutcomeProps) {
             className="grow-0"
             contentContainerClassName="gap-4 px-4 pb-4"
           >
-            <Text className="text-base font-semibold text-white">
+            <Typography>
               This deletes every entry, the draft, and your recent and pinned filters, for good. Settings stay. Type{" "}
               {WORD} to confirm.
-            </Text>
-            <TextBox
+            </Typography>
+            <TextField
               ref={input}
               label={`Type ${WORD} to confirm`}
               autoCapitalize="characters"

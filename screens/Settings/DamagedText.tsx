@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
-import { Text } from "react-native";
 import ActionButton from "@/components/ActionButton";
 import Card from "@/components/Card";
+import Typography from "@/components/Typography";
 import { shareFile } from "@/hooks/useExport";
 import { readDamagedTexts } from "@/hooks/useStored";
 
@@ -14,9 +14,9 @@ export default function DamagedText() {
   if (texts.length === 0) return null;
   return (
     <Card>
-      <Text className="text-sm font-semibold text-dim">
+      <Typography variant="small" color="dim">
         Damaged text was set aside on this device. Save it to a file to look through it in a text editor.
-      </Text>
+      </Typography>
       <ActionButton
         label="Save damaged text"
         tone="quiet"

@@ -1,10 +1,11 @@
 import { format } from "date-fns/format";
 import { isValid } from "date-fns/isValid";
 import { useState } from "react";
-import { Linking, Text, View } from "react-native";
+import { Linking, View } from "react-native";
 import ActionButton from "@/components/ActionButton";
-import MomentPicker from "@/components/MomentPicker";
+import DateTimeField from "@/components/DateTimeField";
 import Notice from "@/components/Notice";
+import Typography from "@/components/Typography";
 import { changeSettings, useSettings } from "@/hooks/useSettings";
 import { hourAndMinute } from "@/journal/reminders";
 import { scheduler } from "@/services/scheduler";
@@ -53,10 +54,10 @@ export default function Reminders({ outcome, report }: OutcomeProps) {
         </Notice>
       )}
       <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <Text className="text-base font-bold text-white">Reminder time</Text>
+        <Typography>Reminder time</Typography>
         <View>
           {/* Any day without a clock change would do. */}
-          <MomentPicker
+          <DateTimeField
             label="Reminder time"
             mode="time"
             value={new Date(2001, 0, 15, hour, minute)}

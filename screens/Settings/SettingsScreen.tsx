@@ -1,10 +1,10 @@
-import { Text } from "react-native";
 import { expo } from "@/app.json";
 import BackButton from "@/components/BackButton";
 import Card from "@/components/Card";
 import Page from "@/components/Page";
 import PageScroll from "@/components/PageScroll";
 import Section from "@/components/Section";
+import Typography from "@/components/Typography";
 import { changeSettings, useSettings } from "@/hooks/useSettings";
 import BackupSection from "./BackupSection";
 import ClearHistory from "./ClearHistory";
@@ -40,9 +40,9 @@ export default function SettingsScreen() {
           <DamagedText key={String(latest.outcome?.from === "clear")} />
           <ClearHistory {...latest} />
         </Section>
-        <Text className="text-center text-sm font-semibold text-dim">
+        <Typography variant="small" color="dim" className="text-center">
           {expo.name} · Version {expo.version}
-        </Text>
+        </Typography>
       </PageScroll>
     </Page>
   );

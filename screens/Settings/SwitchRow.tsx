@@ -1,5 +1,7 @@
-import { Text, View } from "react-native";
-import Touch from "@/components/Touch";
+import { Pressable, Switch, View } from "react-native";
+import Typography from "@/components/Typography";
+import { usePalette } from "@/hooks/useSettings";
+import { haptics } from "@/services/haptics";
 
 interface Props {
   label: string;
@@ -8,24 +10,32 @@ interface Props {
   onChange: (value: boolean) => void;
 }
 
-/** The whole row is the switch, which gives it a thumb-sized target. */
+/** A switch with its label, a tap on which also turns it. */
 export default function SwitchRow({ label, detail, value, onChange }: Props) {
+  const { accent, faint, text } = usePalette();
+  const toggle = (): void => {
+    haptics.tick();
+    onChange(!value);
+  };
   return (
-    <Touch
-      role="switch"
-      aria-label={label}
-      accessibilityHint={detail}
-      aria-checked={value}
-      onPress={() => onChange(!value)}
-      className="flex-row items-center gap-4"
-    >
-      <View className="flex-1">
-        <Text className="text-base font-bold text-white">{label}</Text>
-        <Text className="text-sm font-semibold text-dim">{detail}</Text>
-      </View>
-      <View className={`w-14 rounded-full p-1 ${value ? "items-end bg-accent" : "items-start bg-white/30"}`}>
-        <View className={`h-6 w-6 rounded-full ${value ? "bg-black" : "bg-white"}`} />
-      </View>
-    </Touch>
+    <View className="flex-row items-center gap-4">
+      <Pressable accessible={false} tabIndex={-1} onPress={toggle} className="flex-1">
+        <Typography>{label}</Typography>
+        <Typography variant="small" color="dim">
+          {detail}
+        </Typography>
+      </Pressable>
+      <Switch
+        aria-label={label}
+        value={value}
+        onValueChange={toggle}
+        trackColor={{ false: faint, true: accent }}
+        ios_backgroundColor={faint}
+        thumbColor={text}
+        // A browser colours the thumb of a switch that is on by this prop alone.
+        {...{ activeThumbColor: text }}
+        className="web:h-7 web:w-14"
+      />
+    </View>
   );
 }

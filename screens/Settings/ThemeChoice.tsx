@@ -1,7 +1,8 @@
 import Check from "lucide-react-native/icons/check";
-import { Text, View } from "react-native";
-import Glyph from "@/components/Glyph";
-import Touch from "@/components/Touch";
+import { View } from "react-native";
+import Icon from "@/components/Icon";
+import Touchable from "@/components/Touchable";
+import Typography from "@/components/Typography";
 import { changeSettings, useSettings } from "@/hooks/useSettings";
 import { THEMES } from "@/journal/settings";
 import { capitalized } from "@/utils/text";
@@ -15,7 +16,7 @@ export default function ThemeChoice() {
       {THEMES.map((name) => {
         const { accent, "accent-tint": tint } = PALETTES[name];
         return (
-          <Touch
+          <Touchable
             key={name}
             role="radio"
             aria-checked={name === theme}
@@ -23,13 +24,13 @@ export default function ThemeChoice() {
             className={`flex-row items-center gap-3 rounded-3xl border-2 bg-white/10 p-2 pr-4 ${name === theme ? "border-accent" : "border-transparent"}`}
           >
             <View className="h-9 w-9 items-center justify-center rounded-full" style={{ backgroundColor: accent }}>
-              {name === theme && <Glyph icon={Check} color="page" size={20} />}
+              {name === theme && <Icon icon={Check} color="page" size={20} />}
             </View>
-            <Text className="flex-1 text-base font-bold text-white">{capitalized(name)}</Text>
+            <Typography className="flex-1">{capitalized(name)}</Typography>
             <View className="h-3 w-20 rounded-full" style={{ backgroundColor: tint }}>
               <View className="h-3 w-12 rounded-full" style={{ backgroundColor: accent }} />
             </View>
-          </Touch>
+          </Touchable>
         );
       })}
     </View>

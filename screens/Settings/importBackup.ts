@@ -1,16 +1,16 @@
 import { isRunningInExpoGo } from "expo";
 import { Platform } from "react-native";
-import { ask } from "@/hooks/useQuestion";
+import { showDialog } from "@/hooks/useDialogs";
 import { changeStored, useStored } from "@/hooks/useStored";
 import { BackupError, checkBackupSize, readBackup, type Backup } from "@/journal/backup";
 import { waitingDraft, type Draft } from "@/journal/draft";
 import { afterImport } from "@/journal/edits";
 import { formatCount } from "@/journal/formatCount";
 import { mergeEntries, replaceEntries } from "@/journal/merge";
+import type { OnProgress } from "@/journal/work";
 import { backupFiles } from "@/services/backupFiles";
 import { scheduler } from "@/services/scheduler";
 import { explainSaveFailure } from "@/services/storage/errors";
-import type { OnProgress } from "@/types/work";
 import { runInSlices } from "@/utils/slices";
 import { entryCount } from "@/utils/text";
 import type { Outcome } from "./useOutcome";
@@ -47,7 +47,7 @@ function askHow({ entries: incoming }: Backup): Promise<"merge" | "replace" | nu
   const { entries } = useStored.getState();
   const { added, updated } = mergeEntries(entries, incoming);
   const { removed, reverted } = replaceEntries(entries, incoming);
-  return ask({
+  return showDialog({
     title: "Import this backup?",
     message:
       `The file has ${entryCount(incoming.length)}.\n\n` +

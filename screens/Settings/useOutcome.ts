@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { tell } from "@/hooks/useQuestion";
+import { showAlert } from "@/hooks/useDialogs";
 
 /** How something that the player did in Settings ended. It is shown beside the control that it came `from`. */
 export interface Outcome {
@@ -21,6 +21,7 @@ export function useOutcome(): OutcomeProps {
   const [outcome, setOutcome] = useState<Outcome | null>(null);
   return {
     outcome,
-    report: (latest) => (latest && !navigation.isFocused() ? tell(latest.title, latest.detail) : setOutcome(latest)),
+    report: (latest) =>
+      latest && !navigation.isFocused() ? showAlert(latest.title, latest.detail) : setOutcome(latest),
   };
 }

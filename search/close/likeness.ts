@@ -1,7 +1,7 @@
 import { doubleMetaphone } from "double-metaphone";
 import { distance } from "fastest-levenshtein";
 import { stemmer } from "stemmer";
-import { rememberByText } from "@/journal/remember";
+import { memoize } from "@/journal/memoize";
 
 /** What the stemmer does not know: wolves and knives, guardsmen. */
 const singular = (word: string): string =>
@@ -11,9 +11,9 @@ const singular = (word: string): string =>
     .replace(/men$/, "man");
 
 /** Two words have the same root when they share one of these. */
-export const stemsOf = rememberByText((word) => [stemmer(word), stemmer(singular(word))]);
+export const stemsOf = memoize((word) => [stemmer(word), stemmer(singular(word))]);
 
-export const soundsOf = rememberByText((word): string[] => doubleMetaphone(word));
+export const soundsOf = memoize((word): string[] => doubleMetaphone(word));
 
 export function shareAny(a: string[], b: string[]): boolean {
   return a.some((one) => one !== "" && b.includes(one));
@@ -47,7 +47,7 @@ const DOUBLE_VOWELS: Record<string, string> = {
 export const isHangul = (word: string): boolean => /[\u3131-\u318e\uac00-\ud7a3]/.test(word);
 
 /** The keys that type a Korean word. Whatever the keyboard shows along the way is typed by the first of them. */
-export const keystrokesOf = rememberByText((word) =>
+export const keystrokesOf = memoize((word) =>
   word
     .normalize("NFKD")
     .replace(

@@ -1,6 +1,6 @@
 import { ENTRY_TYPES, isPlayedSession, STATUSES, type Entry } from "@/journal/entry";
 import { gameKey } from "@/journal/games";
-import type { Work } from "@/types/work";
+import type { Work } from "@/journal/work";
 import { corpusOf, type Corpus } from "./corpus";
 import { TextIndex } from "./textIndex";
 

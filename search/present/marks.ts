@@ -32,15 +32,28 @@ interface Placed {
 /** A weaker hit, such as orc in torch, is marked only when the entry has no better. */
 const STRONG = 0.6;
 
-function placedTokens(text: string): Placed[] {
+/** Folding adds and removes none of these, so a text and its folded form split into the same chunks. */
+const SPACE = /[^\S\ufeff]/;
+
+/** The tokens of a text or, to spare long notes the work, just those that hold one of some `needles`. */
+function placedTokens(text: string, needles = [""]): Placed[] {
   const placed: Placed[] = [];
-  let offset = 0;
-  for (const [at, chunk] of text.split(/([^\S\ufeff]+)/).entries()) {
-    const [token] = at % 2 === 0 ? tokenize(chunk) : [];
-    if (token) placed.push({ token, chunk, offset });
-    offset += chunk.length;
+  const chunks = text.split(SPACE);
+  const folded = fold(text).split(SPACE);
+  for (let at = 0, offset = 0; at < chunks.length; offset += chunks[at++].length + 1) {
+    let needle = needles.length - 1;
+    while (needle >= 0 && !folded[at].includes(needles[needle])) needle--;
+    const token = needle >= 0 && tokenize(chunks[at])[0];
+    if (token) placed.push({ token, chunk: chunks[at], offset });
   }
   return placed;
+}
+
+/** What a token must hold to be marked for one of these terms. A phrase needs every token, to know its neighbours. */
+function needlesOf(terms: MarkerTerm[]): string[] {
+  const ofTerm = ({ parts, variants }: MarkerTerm): string[] =>
+    variants?.map(([word]) => word.slice(0, 3)) ?? [parts.length > 1 ? "" : parts[0]];
+  return [...new Set(terms.flatMap(ofTerm))];
 }
 
 /** Takes a range in a token back to the text. A mark that follows a space is one character with it. */
@@ -77,17 +90,14 @@ function findIn(one: Placed, text: string): Found[] {
 
 function findVariants(placed: Placed[], variants: [string, number][]): Found[] {
   const weights = new Map(variants);
-  const openings = [...new Set(variants.map(([word]) => word.slice(0, 3)))];
-  return placed
-    .filter(({ token }) => openings.some((opening) => token.text.includes(opening)))
-    .flatMap((one) =>
-      allWordsOf(one.token).flatMap((word) => {
-        const strength = weights.get(word);
-        return strength
-          ? findIn(one, word).flatMap((found) => (found.strength === 1 ? [{ ...found, strength }] : []))
-          : [];
-      }),
-    );
+  return placed.flatMap((one) =>
+    allWordsOf(one.token).flatMap((word) => {
+      const strength = weights.get(word);
+      return strength
+        ? findIn(one, word).flatMap((found) => (found.strength === 1 ? [{ ...found, strength }] : []))
+        : [];
+    }),
+  );
 }
 
 function findInName(placed: Placed[], text: string): Found[] {
@@ -150,8 +160,9 @@ export function marksOf({ title, game, tags, notes }: SearchedFields, marker: Ma
   const { literal = "", terms = [] } = marker ?? {};
   const texts = [title, game, notes, ...tags.map(hashtag)];
   const found = texts.map((text, field) => {
-    const placed = terms.length > 0 ? placedTokens(text) : [];
-    return terms.flatMap((term, at) => findTerm(placed, term, field < 2).map((one) => ({ ...one, term: at })));
+    const isName = field < 2;
+    const placed = terms.length > 0 ? placedTokens(text, isName ? undefined : needlesOf(terms)) : [];
+    return terms.flatMap((term, at) => findTerm(placed, term, isName).map((one) => ({ ...one, term: at })));
   });
   const lacking = terms.filter((_, at) => found.every((marks) => marks.every(({ term }) => term !== at)));
   const plain =

@@ -44,6 +44,7 @@ export function bestPassage(notes: string, marks: EntryMarks): Passage | null {
   let bestScore = 0;
   for (const sentence of sentencesOf(notes)) {
     const inside = marks.notes.filter(({ start }) => start >= sentence.start && start < sentence.end);
+    if (inside.length === 0) continue;
     const rarest = Math.min(...new Set(inside.map(({ term }) => counts[term])));
     for (const centre of inside.filter(({ term }) => counts[term] === rarest).slice(0, 8)) {
       const anchors = around(inside, centre);

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { filterSchema, NO_FILTER } from "../filter";
+import { activeGroups, filterSchema, NO_FILTER } from "../filter";
 import { SORTS } from "../sort";
 
 /** As version 1.0.0 stored it: one game, and a list of tags. */
@@ -20,3 +20,15 @@ export const recentSchema = z.preprocess(
   filterSchema.extend({ sort: z.enum(SORTS).default("best"), pinned: z.boolean().default(false), usedAt: z.string() }),
 );
 export type RecentFilter = z.infer<typeof recentSchema>;
+
+/** Without the groups that are off, so that the whole list is usually small enough for one write. */
+export function compactRecent(recent: RecentFilter): Partial<RecentFilter> {
+  const { keyword, sort, pinned, usedAt } = recent;
+  return {
+    keyword,
+    ...Object.fromEntries(activeGroups(recent).map((name) => [name, recent[name]])),
+    sort,
+    pinned,
+    usedAt,
+  };
+}

@@ -1,5 +1,5 @@
-import type { Damage, Device, Stored, StoredKey } from "@/types/storage";
-import type { OnProgress } from "@/types/work";
+import type { OnProgress } from "@/journal/work";
+import type { Damage, StorageBackend, Stored, StoredKey } from "@/types/storage";
 import { LoadError } from "./errors";
 import { EMPTY, HISTORY_KEYS, STORED_KEYS } from "./formats";
 import { CLEARING, emptyHead, headShape, isFromNewerApp, parsePending, PENDING, readHeads } from "./heads";
@@ -13,7 +13,7 @@ import { commit, stage } from "./write";
 
 /**
  * Each key is replaced whole or not at all, and no text is deleted unless it was superseded or cleared.
- * Calls must not overlap: make them inside `device.exclusive`.
+ * Calls must not overlap: make them inside `backend.exclusive`.
  */
 export interface Storage {
   /** The first read of every key. It throws when a read fails or hangs. */
@@ -28,18 +28,22 @@ export interface Storage {
   damagedTexts(): Promise<[name: string, text: string][]>;
 }
 
+/** Whether a value stands in its head alone, and so leaves nothing to delete when it is replaced by another such. */
+const isInline = (key: StoredKey, snapshot?: Snapshot): boolean =>
+  snapshot?.index === null && !snapshot.damage && snapshot.head !== emptyHead(key);
+
 const ignore = (): void => undefined;
 
 /** With `skipUnreadable`, a text whose read throws counts as damage and no longer stops the load. */
-export function createStorage(platform: Device, { skipUnreadable = false } = {}): Storage {
+export function createStorage(platform: StorageBackend, { skipUnreadable = false } = {}): Storage {
   const timed = withDeadline(platform);
   // After the load there is no deadline, which would also pass while a phone keeps the app suspended.
-  const device = skipUnreadable ? skippingUnreadable(timed) : platform;
+  const backend = skipUnreadable ? skippingUnreadable(timed) : platform;
   const snapshots = new Map<StoredKey, Snapshot>();
   /** Texts that an earlier launch had to skip, and that this one has read. */
   let regained: string[] = [];
 
-  async function read(reader: Device, key: StoredKey, head: string | null): Promise<Snapshot> {
+  async function read(reader: StorageBackend, key: StoredKey, head: string | null): Promise<Snapshot> {
     // A newer form has another shape. The old shape with a new number may be a damaged digit.
     if (isFromNewerApp(head) && !(skipUnreadable && headShape(head)))
       throw new LoadError("It was saved by a newer version of the app.", headShape(head) !== undefined);
@@ -53,7 +57,7 @@ export function createStorage(platform: Device, { skipUnreadable = false } = {})
   }
 
   /** Reads no more of a key than its head while that is the one last seen. */
-  async function current(reader = device): Promise<Map<StoredKey, Snapshot>> {
+  async function current(reader = backend): Promise<Map<StoredKey, Snapshot>> {
     const heads = await readHeads(reader);
     for (const [at, key] of STORED_KEYS.entries())
       if (snapshots.get(key)?.head !== heads[at]) snapshots.set(key, await read(reader, key, heads[at]));
@@ -61,32 +65,32 @@ export function createStorage(platform: Device, { skipUnreadable = false } = {})
   }
 
   async function finishClear(): Promise<void> {
-    await device.removeMany(await namesUnder(device, ...HISTORY_KEYS, ...ASIDE_FOLDERS));
-    await device.removeMany([PENDING, ...HISTORY_KEYS.filter((key) => key !== "entries")]);
-    await device.removeMany(["entries"]);
+    await backend.removeMany(await namesUnder(backend, ...HISTORY_KEYS, ...ASIDE_FOLDERS));
+    await backend.removeMany([PENDING, ...HISTORY_KEYS.filter((key) => key !== "entries")]);
+    await backend.removeMany(["entries"]);
     regained = [];
   }
 
   /** Carries out a Clear, or a save of several keys, that is committed but not finished. */
   async function settle(): Promise<void> {
-    const [pending, entriesHead] = await device.getMany([PENDING, "entries"]);
+    const [pending, entriesHead] = await backend.getMany([PENDING, "entries"]);
     if (entriesHead === CLEARING) return finishClear();
     const heads = pending !== null && parsePending(pending);
     if (!heads) return;
-    for (const [key, head] of Object.entries(heads)) await device.set(key, head);
-    await device.removeMany([PENDING]);
+    for (const [key, head] of Object.entries(heads)) await backend.set(key, head);
+    await backend.removeMany([PENDING]);
   }
 
   /** Deletes what earlier saves, whole or broken off, left under the keys that have since been read whole. */
   async function sweep(): Promise<void> {
     const whole = [...(await current())].filter(([, { damage }]) => !damage);
-    const names = await device.names();
+    const names = await backend.names();
     const inUse = whole.flatMap(([, { index, parts }]) => [index, ...parts.map((part) => part.name)]);
     const kept = new Set([...inUse, ...skippedAmong(names)]);
-    await device.removeMany(
+    await backend.removeMany(
       names.filter((name) => !kept.has(name) && whole.some(([key]) => name.startsWith(`${key}/`))),
     );
-    await device.removeMany(
+    await backend.removeMany(
       whole.filter(([key, { head }]) => key !== "settings" && head === emptyHead(key)).map(([key]) => key),
     );
   }
@@ -98,19 +102,19 @@ export function createStorage(platform: Device, { skipUnreadable = false } = {})
   ): Promise<void> {
     const after = new Map<StoredKey, Snapshot & { head: string }>();
     const written: string[] = [];
-    const tracked: Device = { ...device, set: (name, text) => (written.push(name), device.set(name, text)) };
+    const tracked: StorageBackend = { ...backend, set: (name, text) => (written.push(name), backend.set(name, text)) };
     try {
       for (const [key, snapshot] of before) {
-        await setAside(device, snapshot);
+        await setAside(backend, snapshot);
         after.set(key, await stage(tracked, key, changes[key], snapshot, key === "entries" ? onProgress : undefined));
       }
       const heads = [...after].map(([key, { head }]) => [key, head] as const);
-      const [pending, own] = await device.getMany([PENDING, heads[0][0]]);
+      const [pending, own] = await backend.getMany([PENDING, heads[0][0]]);
       // A damaged `pending` is replaced along with the entries that were salvaged because of it.
-      if (heads.length === 1 && (pending === null || !after.has("entries"))) await commit(device, ...heads[0], own);
-      else await commit(device, PENDING, JSON.stringify(Object.fromEntries(heads)), pending);
+      if (heads.length === 1 && (pending === null || !after.has("entries"))) await commit(backend, ...heads[0], own);
+      else await commit(backend, PENDING, JSON.stringify(Object.fromEntries(heads)), pending);
     } catch (error) {
-      await device.removeMany(written.filter((name) => name.includes("/"))).catch(ignore);
+      await backend.removeMany(written.filter((name) => name.includes("/"))).catch(ignore);
       await sweep().catch(ignore);
       throw error;
     }
@@ -127,16 +131,19 @@ export function createStorage(platform: Device, { skipUnreadable = false } = {})
     await settle();
 
     const entries = before.size === 1 && before.get("entries");
-    const shrunk = entries && (await shrinkInPlace(device, entries, changes.entries ?? []));
+    const shrunk = entries && (await shrinkInPlace(backend, entries, changes.entries ?? []));
     if (shrunk) return void snapshots.set("entries", shrunk);
 
     await replace(before, changes, onProgress);
-    // The save is safe by now. Whatever of this fails, the next save or launch does.
-    await tidyUp([...before.keys()]).catch(ignore);
+    // The save is safe by now. Whatever of this fails, a later save or launch does.
+    const keys = [...before.keys()];
+    const onlyChangedHead =
+      keys.length === 1 && [before, snapshots].every((each) => isInline(keys[0], each.get(keys[0])));
+    if (!onlyChangedHead) await tidyUp(keys).catch(ignore);
   }
 
   async function tidyUp(keys: StoredKey[]): Promise<void> {
-    if (keys.includes("entries")) await unmarkSkipped(device, regained.splice(0));
+    if (keys.includes("entries")) await unmarkSkipped(backend, regained.splice(0));
     await settle();
     await sweep();
   }
@@ -146,7 +153,7 @@ export function createStorage(platform: Device, { skipUnreadable = false } = {})
       const skipped = skippedAmong(await timed.names()).filter((name) => name.startsWith("entries/"));
       const texts = await skippingUnreadable(timed).getMany(skipped);
       regained = skipped.filter((_, at) => texts[at] !== UNREADABLE);
-      await current(skipUnreadable ? device : timed);
+      await current(skipUnreadable ? backend : timed);
     },
     async load() {
       const all = [...(await current())];
@@ -163,11 +170,11 @@ export function createStorage(platform: Device, { skipUnreadable = false } = {})
     },
     async clear() {
       await settle();
-      const [head] = await device.getMany(["entries"]);
+      const [head] = await backend.getMany(["entries"]);
       // With no head to overwrite, the mark needs room. Without it, what is left of a broken-off Clear shows again.
-      await commit(device, "entries", CLEARING, head).catch((error) => head === null || Promise.reject(error));
+      await commit(backend, "entries", CLEARING, head).catch((error) => head === null || Promise.reject(error));
       await finishClear();
     },
-    damagedTexts: () => readSetAside(device, [...snapshots.values()]),
+    damagedTexts: () => readSetAside(backend, [...snapshots.values()]),
   };
 }

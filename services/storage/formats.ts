@@ -2,7 +2,7 @@ import { z } from "zod";
 import { draftSchema } from "@/journal/draft";
 import { storedEntrySchema, type Entry } from "@/journal/entry";
 import { DEFAULT_SETTINGS, settingsSchema } from "@/journal/settings";
-import { recentSchema } from "@/search/recents/recent";
+import { compactRecent, recentSchema, type RecentFilter } from "@/search/recents/recent";
 import type { Stored, StoredKey } from "@/types/storage";
 
 export const EMPTY: Stored = { entries: [], draft: null, recentFilters: [], settings: DEFAULT_SETTINGS };
@@ -16,6 +16,11 @@ export const VALUE_SCHEMAS = {
   recentFilters: z.array(recentSchema),
   settings: settingsSchema,
 } satisfies Record<Exclude<StoredKey, "entries">, z.ZodType>;
+
+/** What is written for a value, which its schema turns back into that value. */
+export function storedForm(key: StoredKey, value: unknown): unknown {
+  return key === "recentFilters" ? (value as RecentFilter[]).map(compactRecent) : value;
+}
 
 const compiledEntry = z.compile(storedEntrySchema);
 

@@ -1,6 +1,6 @@
 import { randomUUID } from "expo-crypto";
 import { z } from "zod";
-import type { Device, StoredKey } from "@/types/storage";
+import type { StorageBackend, StoredKey } from "@/types/storage";
 import { EMPTY, parseJson, STORED_KEYS } from "./formats";
 
 const VERSION = 1;
@@ -59,8 +59,8 @@ export function parsePending(text: string | null): Partial<Record<StoredKey, str
 }
 
 /** The heads that are in force, in the order of `STORED_KEYS`. */
-export async function readHeads(device: Device): Promise<(string | null)[]> {
-  const [pending, ...own] = await device.getMany([PENDING, ...STORED_KEYS]);
+export async function readHeads(backend: StorageBackend): Promise<(string | null)[]> {
+  const [pending, ...own] = await backend.getMany([PENDING, ...STORED_KEYS]);
   // A damaged `pending` may have held newer entries, so it counts as their damaged head.
   const heads = parsePending(pending) ?? { entries: pending ?? undefined };
   return STORED_KEYS.map((key, at) =>

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import type { Device } from "@/types/storage";
+import type { StorageBackend } from "@/types/storage";
 import { parseJson } from "./formats";
 
 /** In UTF-16 units: at most 192 KB of UTF-8, against the 2 MB that Android can read back. */
@@ -34,8 +34,8 @@ export function byteLength(text: string): number {
   return new TextEncoder().encode(text).length;
 }
 
-export async function namesUnder(device: Device, ...folders: string[]): Promise<string[]> {
-  return (await device.names()).filter((name) => folders.some((folder) => name.startsWith(`${folder}/`)));
+export async function namesUnder(backend: StorageBackend, ...folders: string[]): Promise<string[]> {
+  return (await backend.names()).filter((name) => folders.some((folder) => name.startsWith(`${folder}/`)));
 }
 
 /** Cuts a long text into items that fit in a part even when every character needs escaping. */

@@ -1,6 +1,6 @@
 import type { Entry } from "@/journal/entry";
 import { newestFirst } from "@/journal/order";
-import type { Damage, Device, StoredKey } from "@/types/storage";
+import type { Damage, StorageBackend, StoredKey } from "@/types/storage";
 import { EMPTY, isEntry, parseJson, VALUE_SCHEMAS } from "./formats";
 import { parseHead } from "./heads";
 import { parseIndex, type Part } from "./parts";
@@ -40,7 +40,7 @@ function isJournal(entries: Entry[]): boolean {
 
 /** Reads a key through its head and index, except for the parts that are `known`. Null unless every step is sound. */
 export async function readWhole(
-  device: Device,
+  backend: StorageBackend,
   key: StoredKey,
   text: string,
   known?: Snapshot,
@@ -52,11 +52,11 @@ export async function readWhole(
 
   if ("value" in head) json = key === "entries" ? parsePart(key, JSON.stringify(head.value)) : head.value;
   else {
-    const index = parseIndex((await device.getMany([head.index]))[0]);
+    const index = parseIndex((await backend.getMany([head.index]))[0]);
     if (!index) return null;
     const knownParts = new Map(known?.revision === head.revision ? known?.parts.map((part) => [part.name, part]) : []);
     const names = index.map(([name]) => name).filter((name) => !knownParts.has(name));
-    const texts = new Map((await device.getMany(names)).map((partText, at) => [names[at], partText]));
+    const texts = new Map((await backend.getMany(names)).map((partText, at) => [names[at], partText]));
     for (const [name, bytes] of index) {
       const items = texts.has(name) ? parsePart(key, texts.get(name) ?? null) : knownParts.get(name)?.items;
       if (!items) return null;

@@ -2,7 +2,7 @@ import { randomUUID } from "expo-crypto";
 import type { Entry } from "@/journal/entry";
 import { newestFirst } from "@/journal/order";
 import { repairEntry } from "@/journal/repair";
-import type { Damage, Device, StoredKey } from "@/types/storage";
+import type { Damage, StorageBackend, StoredKey } from "@/types/storage";
 import { isEntry } from "./formats";
 import { headText, parseHead } from "./heads";
 import { byteLength, parseIndex } from "./parts";
@@ -66,10 +66,10 @@ function salvageEntries(salvage: Salvage, texts: Texts, regained: string[]): voi
 }
 
 /** Any other key is one value, which is found whole through some index or not at all. */
-async function salvageValue(device: Device, salvage: Salvage, texts: Texts): Promise<void> {
+async function salvageValue(backend: StorageBackend, salvage: Salvage, texts: Texts): Promise<void> {
   const { key } = salvage.damage;
   for (const index of texts.keys()) {
-    const whole = await readWhole(device, key, headText({ index }));
+    const whole = await readWhole(backend, key, headText({ index }));
     if (whole) return void (salvage.value = whole.value);
   }
   salvage.damage.lost = true;
@@ -81,17 +81,17 @@ async function salvageValue(device: Device, salvage: Salvage, texts: Texts): Pro
  * nothing. `regained` are the texts that an earlier launch had to skip, which no index lists any more.
  */
 export async function salvageKey(
-  device: Device,
+  backend: StorageBackend,
   key: StoredKey,
   head: string | null,
   names: string[],
   regained: string[],
 ): Promise<Snapshot> {
-  const texts: Texts = new Map((await device.getMany(names)).map((text, at) => [names[at], text ?? ""]));
+  const texts: Texts = new Map((await backend.getMany(names)).map((text, at) => [names[at], text ?? ""]));
   const damage = { key, repaired: [], lost: false, skipped: false, regained: regained.some((name) => texts.has(name)) };
   const salvage: Salvage = { ...emptySnapshot(key), head, damage };
   if (key === "entries") salvageEntries(salvage, texts, regained);
-  else await salvageValue(device, salvage, texts);
+  else await salvageValue(backend, salvage, texts);
   damage.skipped = [...salvage.damagedTexts].some(([name, text]) => text === UNREADABLE && isPartName(name));
   return salvage;
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from "expo-crypto";
-import type { Device } from "@/types/storage";
+import type { StorageBackend } from "@/types/storage";
 import { namesUnder } from "./parts";
 import type { Snapshot } from "./read";
 import { skippingUnreadable, UNREADABLE } from "./unreadable";
@@ -17,24 +17,27 @@ export function skippedAmong(names: readonly string[]): string[] {
 }
 
 /** Makes the damaged texts of a key safe from the write that follows. */
-export async function setAside(device: Device, { damagedTexts }: Snapshot): Promise<void> {
+export async function setAside(backend: StorageBackend, { damagedTexts }: Snapshot): Promise<void> {
   for (const [name, text] of damagedTexts) {
-    if (text !== UNREADABLE) await device.set(`${SET_ASIDE}/${randomUUID()}/${name}`, text);
+    if (text !== UNREADABLE) await backend.set(`${SET_ASIDE}/${randomUUID()}/${name}`, text);
     // A head has to be overwritten, and one that cannot be read points to nothing that salvage has not seen.
-    else if (name.includes("/")) await device.set(`${SKIPPED}/${name}`, "");
+    else if (name.includes("/")) await backend.set(`${SKIPPED}/${name}`, "");
     // Each is copied once, also when the write that follows fails and is tried again.
     damagedTexts.delete(name);
   }
 }
 
-export function unmarkSkipped(device: Device, names: string[]): Promise<void> {
-  return device.removeMany(names.map((name) => `${SKIPPED}/${name}`));
+export function unmarkSkipped(backend: StorageBackend, names: string[]): Promise<void> {
+  return backend.removeMany(names.map((name) => `${SKIPPED}/${name}`));
 }
 
 /** Every damaged text that is kept, by name, with those that there has been no room to copy yet. */
-export async function readSetAside(device: Device, snapshots: Snapshot[]): Promise<[name: string, text: string][]> {
-  const names = [...(await namesUnder(device, SET_ASIDE)), ...skippedAmong(await device.names())];
-  const texts = await skippingUnreadable(device).getMany(names);
+export async function readSetAside(
+  backend: StorageBackend,
+  snapshots: Snapshot[],
+): Promise<[name: string, text: string][]> {
+  const names = [...(await namesUnder(backend, SET_ASIDE)), ...skippedAmong(await backend.names())];
+  const texts = await skippingUnreadable(backend).getMany(names);
   return [
     ...names.map((name, at): [string, string] => [name, texts[at] ?? UNREADABLE]),
     ...snapshots.flatMap(({ damagedTexts }) => [...damagedTexts]),

@@ -1,4 +1,4 @@
-import type { Device } from "@/types/storage";
+import type { StorageBackend } from "@/types/storage";
 import { LoadError } from "./errors";
 
 /** Stands for a text whose read throws. */
@@ -16,28 +16,28 @@ export function withinDeadline<T>(read: Promise<T>): Promise<T> {
   });
 }
 
-/** The same device, on which a read that hangs throws. */
-export function withDeadline(device: Device): Device {
+/** The same backend, on which a read that hangs throws. */
+export function withDeadline(backend: StorageBackend): StorageBackend {
   return {
-    ...device,
-    names: () => withinDeadline(device.names()),
+    ...backend,
+    names: () => withinDeadline(backend.names()),
     async getMany(names) {
       const texts: (string | null)[] = [];
       for (let at = 0; at < names.length; at += BATCH)
-        texts.push(...(await withinDeadline(device.getMany(names.slice(at, at + BATCH)))));
+        texts.push(...(await withinDeadline(backend.getMany(names.slice(at, at + BATCH)))));
       return texts;
     },
   };
 }
 
-/** The same device, on which a text whose read throws is `UNREADABLE`. */
-export function skippingUnreadable(device: Device): Device {
+/** The same backend, on which a text whose read throws is `UNREADABLE`. */
+export function skippingUnreadable(backend: StorageBackend): StorageBackend {
   return {
-    ...device,
+    ...backend,
     async getMany(names) {
       const texts: (string | null)[] = [];
       // One after another, since AsyncStorage joins reads that overlap into one, which fails as a whole.
-      for (const name of names) texts.push(...(await device.getMany([name]).catch(() => [UNREADABLE])));
+      for (const name of names) texts.push(...(await backend.getMany([name]).catch(() => [UNREADABLE])));
       return texts;
     },
   };

@@ -1,22 +1,26 @@
 import { randomUUID } from "expo-crypto";
 import { MAX_ENTRY_BYTES } from "@/journal/backup";
-import type { Device, StoredKey } from "@/types/storage";
-import type { OnProgress, Work } from "@/types/work";
+import type { OnProgress, Work } from "@/journal/work";
+import type { StorageBackend, StoredKey } from "@/types/storage";
 import { runInSlices } from "@/utils/slices";
 import { JournalTooLargeError } from "./errors";
+import { storedForm } from "./formats";
 import { emptyHead, headText, newRevision } from "./heads";
 import { byteLength, indexText, layOut, slicesOf, type Part } from "./parts";
 import { emptySnapshot, type Snapshot } from "./read";
 
-/** iOS replaces a text safely only while it stays under 1,024 characters, and three heads may share one text. */
-const INLINE_LENGTH = 150;
+/**
+ * iOS replaces a text safely only while it stays under 1,024 characters. Three heads may share one text, but never
+ * that of the recent filters, which are saved by themselves.
+ */
+const inlineLength = (key: StoredKey): number => (key === "recentFilters" ? 1000 : 150);
 
 /** Overwrites a text. iOS keeps a failed write in memory and may flush it later, so the old text is put back. */
-export async function commit(device: Device, name: string, text: string, old: string | null): Promise<void> {
+export async function commit(backend: StorageBackend, name: string, text: string, old: string | null): Promise<void> {
   try {
-    await device.set(name, text);
+    await backend.set(name, text);
   } catch (error) {
-    await (old === null ? device.removeMany([name]) : device.set(name, old)).catch(() => undefined);
+    await (old === null ? backend.removeMany([name]) : backend.set(name, old)).catch(() => undefined);
     throw error;
   }
 }
@@ -41,28 +45,29 @@ function* planParts(list: unknown[], stored: Part[], index: string): Work<{ part
 
 /** Writes a value's new parts and index under fresh names. Nothing changes until the returned head is stored. */
 export async function stage(
-  device: Device,
+  backend: StorageBackend,
   key: StoredKey,
   value: unknown,
   current: Snapshot,
   onProgress?: OnProgress,
 ): Promise<Snapshot & { head: string }> {
   const staged = { ...emptySnapshot(key), value };
-  const list = key === "entries" ? (value as unknown[]) : slicesOf(JSON.stringify(value));
+  const json = storedForm(key, value);
+  const list = key === "entries" ? (json as unknown[]) : slicesOf(JSON.stringify(json));
   if (list.length <= 1) {
-    const head = headText({ value });
-    if (head.length <= INLINE_LENGTH) return { ...staged, head };
+    const head = headText({ value: json });
+    if (head.length <= inlineLength(key)) return { ...staged, head };
   }
 
   const index = `${key}/${randomUUID().slice(-12)}`;
   const plan = await runInSlices(planParts(list, current.parts, index));
-  if (current.head === null && !current.damage) await commit(device, key, emptyHead(key), null);
+  if (current.head === null && !current.damage) await commit(backend, key, emptyHead(key), null);
   for (const { part, text } of plan) {
-    if (text !== undefined) await device.set(part.name, text);
+    if (text !== undefined) await backend.set(part.name, text);
     staged.parts.push(part);
     onProgress?.(staged.parts.length / plan.length);
   }
-  await device.set(index, indexText(staged.parts));
+  await backend.set(index, indexText(staged.parts));
   const { revision = newRevision() } = current;
   return { ...staged, index, revision, head: headText({ index, revision }) };
 }

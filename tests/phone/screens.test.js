@@ -5,7 +5,7 @@ import { AccessibilityInfo, Platform } from "react-native";
 import * as library from "@/journal/library";
 import * as stats from "@/journal/stats";
 import * as timeline from "@/journal/timeline";
-import * as results from "@/search/narrow";
+import * as results from "@/search/applyFilter";
 import { PALETTES } from "@/utils/theme";
 import { makeJournal } from "../support/makeJournal.mjs";
 import { launch, log, NOW, tap, type, wait } from "../support/phone";
@@ -19,7 +19,7 @@ function mockWatched(path, name) {
 jest.mock("@/journal/library", () => mockWatched("@/journal/library", "libraryOf"));
 jest.mock("@/journal/stats", () => mockWatched("@/journal/stats", "statsOf"));
 jest.mock("@/journal/timeline", () => mockWatched("@/journal/timeline", "withHeaders"));
-jest.mock("@/search/narrow", () => mockWatched("@/search/narrow", "narrow"));
+jest.mock("@/search/applyFilter", () => mockWatched("@/search/applyFilter", "applyFilter"));
 
 const entries = [
   anEntry({ at: NOW, tags: ["boss"], notes: "A dagger" }),
@@ -93,7 +93,7 @@ test("typing waits 250 ms, a chip does not, and the count is announced", async (
 test("hidden tabs do no work on a save, and catch up when shown", async () => {
   await launch({ entries });
   for (const tab of ["timeline", "search", "stats", "library", "home"]) await tap(`tab-${tab}`);
-  const work = [library.libraryOf, stats.statsOf, timeline.withHeaders, results.narrow];
+  const work = [library.libraryOf, stats.statsOf, timeline.withHeaders, results.applyFilter];
   for (const step of work) {
     expect(step).toHaveBeenCalled();
     step.mockClear();

@@ -1,5 +1,5 @@
 import * as fc from "fast-check";
-import { narrowByName } from "@/search/names";
+import { searchNames } from "@/search/names";
 import { searchText } from "@/search/search";
 import { suggestionsFor } from "@/search/suggestions";
 import { waysOut } from "@/search/waysOut";
@@ -139,7 +139,7 @@ test.each([
   ["zelda", []],
 ])("a list of names narrows by the same rules: %s", (typed, found) => {
   const names = ["Hades II", "Pokémon", "Hades", "Monaco", "Grand Theft Auto V"].map((name) => ({ name }));
-  expect(narrowByName(names, typed).map(({ name }) => name)).toEqual(found);
+  expect(searchNames(names, typed).map(({ name }) => name)).toEqual(found);
 });
 
 test("a game or tag that fits the keyword is offered in its place, with its exact count under the other filters", () => {

@@ -6,7 +6,7 @@ import { mergeEntries, replaceEntries } from "@/journal/merge";
 import { newestFirst, withEntry, withoutEntry } from "@/journal/order";
 import { EMPTY_LOG } from "@/journal/revision";
 import { createStorage } from "@/services/storage/createStorage";
-import { device } from "@/services/storage/device";
+import { backend } from "@/services/storage/backend";
 import { store } from "../support/memoryStore";
 import { anEntry } from "../support/samples.mjs";
 import { draftWith, FAULTS, held, launch, put, relaunch, setAside, succeeds } from "../support/storage";
@@ -80,7 +80,7 @@ test.each(["android", "ios"])(
       fc.asyncProperty(fc.array(step, { minLength: 40, maxLength: 60 }), async (steps) => {
         store.reset(platform);
         await launch();
-        const otherTab = createStorage(device);
+        const otherTab = createStorage(backend);
         const history = [[]];
         let model = new Map();
         for (const [number, one] of steps.entries()) {

@@ -3,14 +3,14 @@ import { getCalendars } from "expo-localization";
 import { Alert, AppState, BackHandler, Platform } from "react-native";
 import App from "@/app/App";
 import { useLastTap } from "@/hooks/useLastTap";
-import { useQuestion } from "@/hooks/useQuestion";
+import { useDialogs } from "@/hooks/useDialogs";
 import { useSearch } from "@/hooks/useSearch";
 import { useSearchIndex } from "@/hooks/useSearchIndex";
 import { useStored } from "@/hooks/useStored";
 import { newestFirst } from "@/journal/order";
 import { DEFAULT_SETTINGS } from "@/journal/settings";
 import { createStorage } from "@/services/storage/createStorage";
-import { device } from "@/services/storage/device";
+import { backend } from "@/services/storage/backend";
 import { store } from "./memoryStore";
 import { uncheckedProps } from "./nativeProps";
 import { centre } from "./notificationCentre";
@@ -47,9 +47,9 @@ export async function launch({ entries, settings, fault } = {}) {
   await cleanup();
   await wait();
   store.restart();
-  for (const memory of [useStored, useSearchIndex, useSearch, useQuestion, useLastTap])
+  for (const memory of [useStored, useSearchIndex, useSearch, useDialogs, useLastTap])
     memory.setState(memory.getInitialState(), true);
-  await createStorage(device).save({
+  await createStorage(backend).save({
     entries: entries && [...entries].sort(newestFirst),
     settings: settings && { ...DEFAULT_SETTINGS, ...settings },
   });
@@ -59,7 +59,7 @@ export async function launch({ entries, settings, fault } = {}) {
   await wait(300);
 }
 
-export const stored = async (key) => (await createStorage(device).load()).stored[key];
+export const stored = async (key) => (await createStorage(backend).load()).stored[key];
 
 export async function tap(target) {
   await fireEvent.press(

@@ -1,4 +1,5 @@
-import { Text, View } from "react-native";
+import { View } from "react-native";
+import Typography from "@/components/Typography";
 import { useSearch } from "@/hooks/useSearch";
 import { activeGroups, groupLabel } from "@/search/filter";
 
@@ -9,13 +10,15 @@ export default function ActiveFilters() {
   return (
     <View testID="active-filters" className="flex-row flex-wrap gap-x-2.5 px-5">
       {groups.map((name) => (
-        <Text
+        <Typography
           key={name}
           numberOfLines={1}
-          className={`text-xs font-bold text-accent ${groups.length > 1 ? "max-w-[48%]" : "max-w-full"}`}
+          variant="caption"
+          color="accent"
+          className={groups.length > 1 ? "max-w-[48%]" : "max-w-full"}
         >
           {groupLabel(filter, name)}
-        </Text>
+        </Typography>
       ))}
     </View>
   );

@@ -1,7 +1,8 @@
 import X from "lucide-react-native/icons/x";
-import { Text, View } from "react-native";
+import { View } from "react-native";
+import DateTimeField from "@/components/DateTimeField";
 import IconButton from "@/components/IconButton";
-import MomentPicker from "@/components/MomentPicker";
+import Typography from "@/components/Typography";
 
 interface Props {
   label: "From" | "To";
@@ -14,9 +15,11 @@ export default function DayField({ label, value, onChange }: Props) {
   const clear = (): void => onChange(null);
   return (
     <View className="flex-row items-center gap-2">
-      <Text className="min-w-14 text-base font-bold text-dim">{label}</Text>
+      <Typography color="dim" className="min-w-14">
+        {label}
+      </Typography>
       <View className="flex-1">
-        <MomentPicker label={label} mode="date" value={value} onChange={onChange} onClear={clear} />
+        <DateTimeField label={label} mode="date" value={value} onChange={onChange} onClear={clear} />
       </View>
       {value !== null && (
         <IconButton icon={X} size={20} label={label === "From" ? "No first day" : "No last day"} onPress={clear} />

@@ -2,7 +2,7 @@ import { useRef, useState } from "react";
 import { ScrollView, View, type TextInput } from "react-native";
 import Field from "@/components/Field";
 import FieldError from "@/components/FieldError";
-import TextBox from "@/components/TextBox";
+import TextField from "@/components/TextField";
 import { parseDurationRange } from "@/search/filters/duration";
 import FilterSheet, { finishSheet, type SheetProps } from "./FilterSheet";
 
@@ -19,7 +19,7 @@ export default function DurationSheet({ search, onClose }: SheetProps) {
         <View className="flex-row gap-2">
           <View className="flex-1">
             <Field label="At least" hint="min">
-              <TextBox
+              <TextField
                 {...shared}
                 testID="duration-min"
                 label="At least, in minutes"
@@ -31,7 +31,7 @@ export default function DurationSheet({ search, onClose }: SheetProps) {
           </View>
           <View className="flex-1">
             <Field label="At most" hint="min">
-              <TextBox
+              <TextField
                 {...shared}
                 ref={most}
                 testID="duration-max"

@@ -2,26 +2,32 @@ import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import { Fragment, useEffect, useRef } from "react";
 import { ScrollView, View } from "react-native";
 import IconButton from "@/components/IconButton";
+import { useSearch } from "@/hooks/useSearch";
 import { GROUP_NAMES } from "@/search/filter";
 import RecentFilters from "../recents/RecentFilters";
-import type { Answered } from "../useResults";
 import ActiveFilters from "./ActiveFilters";
 import { CONTROLS } from "./controls";
 import { FoldedContext } from "./folded";
 import Suggestions from "./Suggestions";
 
 interface Props {
-  search: Answered | null;
   folded: boolean;
   onUnfold: () => void;
 }
 
 /** Every filter: wrapped over several lines at rest, or folded into one that scrolls. Folding remounts none. */
-export default function FilterPanel({ search, folded, onUnfold }: Props) {
+export default function FilterPanel({ folded, onUnfold }: Props) {
   const row = useRef<ScrollView>(null);
-  const keyword = search?.filter.keyword;
-  // The suggestions for a new keyword stand at the row's start.
-  useEffect(() => row.current?.scrollTo({ x: 0, animated: false }), [folded, keyword]);
+  // The row goes back to its start on unfolding, and for a new keyword, whose suggestions stand there.
+  useEffect(() => {
+    if (!folded) return;
+    const rewind = (): void => row.current?.scrollTo({ x: 0, animated: false });
+    const stop = useSearch.subscribe((now, before) => now.filter.keyword !== before.filter.keyword && rewind());
+    return () => {
+      stop();
+      rewind();
+    };
+  }, [folded]);
 
   return (
     // On a small phone with large text, the lines scroll so that the results keep some room.
@@ -45,9 +51,9 @@ export default function FilterPanel({ search, folded, onUnfold }: Props) {
         >
           <View className={`flex-row items-center gap-x-1 ${folded ? "pr-4" : "flex-1 flex-wrap px-4"}`}>
             <FoldedContext value={folded}>
-              {search && <Suggestions search={search} />}
+              <Suggestions />
               {GROUP_NAMES.map((name) => (
-                <Fragment key={name}>{CONTROLS[name](search)}</Fragment>
+                <Fragment key={name}>{CONTROLS[name]}</Fragment>
               ))}
               <RecentFilters />
             </FoldedContext>

@@ -1,15 +1,15 @@
 import type { ComponentProps } from "react";
 import Sheet from "@/components/Sheet";
-import { ask } from "@/hooks/useQuestion";
+import { showDialog } from "@/hooks/useDialogs";
 import { changeFilter } from "@/hooks/useSearch";
+import { applyFilter } from "@/search/applyFilter";
 import { NO_FILTER, type GroupName, type GroupValues } from "@/search/filter";
-import { narrow } from "@/search/narrow";
 import { canAnswer } from "@/search/search";
 import { entryCount } from "@/utils/text";
-import type { Answered } from "../useResults";
+import type { AnsweredSearch } from "../SearchProvider";
 
 export interface SheetProps {
-  search: Answered;
+  search: AnsweredSearch;
   onClose: () => void;
 }
 
@@ -27,7 +27,8 @@ export async function finishSheet(patch: Partial<GroupValues>, onClose: () => vo
   if (error === undefined) changeFilter(patch);
   else {
     const choices = [{ id: "discard", label: "Discard", destructive: true }];
-    if (!(await ask({ title: "Discard what you typed?", message: error, choices, dismiss: "Keep editing" }))) return;
+    if (!(await showDialog({ title: "Discard what you typed?", message: error, choices, dismiss: "Keep editing" })))
+      return;
   }
   onClose();
 }
@@ -48,7 +49,7 @@ export default function FilterSheet<Name extends GroupName>({
   return (
     <Sheet
       {...sheet}
-      detail={isCounted ? entryCount(narrow(results.eligibleFor(group), filter, scope).docs.length) : "–"}
+      detail={isCounted ? entryCount(applyFilter(results.eligibleFor(group), filter, scope).docs.length) : "–"}
       onClose={() => finishSheet(patch, onClose, error)}
     />
   );

@@ -1,10 +1,11 @@
 import type { FlashListRef } from "@shopify/flash-list";
 import { useRef, useState, type ReactNode } from "react";
-import { Text, View } from "react-native";
+import { View } from "react-native";
 import RowList from "@/components/RowList";
-import TextBox from "@/components/TextBox";
+import TextField from "@/components/TextField";
+import Typography from "@/components/Typography";
 import { withName, withoutName, type Selection, type Side } from "@/search/filters/selection";
-import { narrowByName } from "@/search/names";
+import { searchNames } from "@/search/names";
 import NameRow from "./NameRow";
 
 interface Props<Value extends Selection> {
@@ -36,7 +37,7 @@ export default function NamePicker<Value extends Selection>({
       .map((name) => ({ name, count: countOf(name), rank: sideOf(name) ? 0 : 1 }))
       .sort((a, b) => a.rank - b.rank || b.count - a.count || (a.name < b.name ? -1 : 1)),
   );
-  const fitting = narrowByName(options, typed.replace(/^#(?=.)/, ""));
+  const fitting = searchNames(options, typed.replace(/^#(?=.)/, ""));
 
   const find = (text: string): void => {
     setTyped(text);
@@ -48,7 +49,7 @@ export default function NamePicker<Value extends Selection>({
   return (
     <>
       <View className="gap-2 px-4 pb-2">
-        <TextBox
+        <TextField
           testID="sheet-find"
           label={`Find ${kind}`}
           placeholder={`Find ${kind}`}
@@ -70,9 +71,9 @@ export default function NamePicker<Value extends Selection>({
           <NameRow name={name} count={countOf(name)} side={sideOf(name)} onToggle={toggle} />
         )}
         ListEmptyComponent={
-          <Text className="p-4 text-center text-base font-semibold text-dim">
+          <Typography color="dim" className="p-4 text-center">
             {options.length === 0 ? `Your entries have no ${kind} yet.` : `None of your ${kind} has that in its name.`}
-          </Text>
+          </Typography>
         }
       />
     </>

@@ -1,5 +1,6 @@
-import { Text, View } from "react-native";
-import Touch from "@/components/Touch";
+import { View } from "react-native";
+import Touchable from "@/components/Touchable";
+import Typography from "@/components/Typography";
 import type { Side } from "@/search/filters/selection";
 import { optionLook } from "../optionLook";
 import OptionRow from "../OptionRow";
@@ -13,7 +14,7 @@ interface Props {
 
 export default function NameRow({ name, count, side, onToggle }: Props) {
   const excluded = side === "exclude";
-  const { box, text } = optionLook(name, undefined, excluded, { text: "text-dim", solid: "bg-danger" });
+  const { box, color } = optionLook(name, undefined, excluded, { color: "dim", solid: "bg-danger" });
   return (
     <View className="flex-row gap-2 pb-2">
       <View className="flex-1">
@@ -27,7 +28,7 @@ export default function NameRow({ name, count, side, onToggle }: Props) {
           onPress={() => onToggle("include", name)}
         />
       </View>
-      <Touch
+      <Touchable
         testID={`exclude-${name}`}
         role="checkbox"
         aria-checked={excluded}
@@ -35,8 +36,10 @@ export default function NameRow({ name, count, side, onToggle }: Props) {
         onPress={() => onToggle("exclude", name)}
         className={`justify-center rounded-2xl border px-3 ${box}`}
       >
-        <Text className={`text-sm font-bold ${text}`}>Not</Text>
-      </Touch>
+        <Typography variant="small" color={color}>
+          Not
+        </Typography>
+      </Touchable>
     </View>
   );
 }

@@ -1,12 +1,12 @@
-import { Text } from "react-native";
-import Touch from "@/components/Touch";
+import Touchable from "@/components/Touchable";
+import Typography from "@/components/Typography";
 import { formatCount } from "@/journal/formatCount";
 import { optionLook } from "../optionLook";
 
 const KINDS = {
-  period: { box: "flex-row justify-between gap-2 px-3", name: "text-sm font-bold" },
-  year: { box: "w-full flex-row justify-between px-3", name: "font-display text-xl" },
-  month: { box: "w-[14%] justify-center", name: "text-sm font-bold" },
+  period: "flex-row justify-between gap-2 px-3",
+  year: "w-full flex-row justify-between px-3",
+  month: "w-[14%] justify-center",
 };
 
 interface Props {
@@ -20,17 +20,21 @@ interface Props {
 
 /** A period, year or month, in a wrapping grid. */
 export default function OptionCell({ name, spokenName = name, count, checked, kind, onPress }: Props) {
-  const { box, text, label } = optionLook(spokenName, count, checked);
+  const { box, color, label } = optionLook(spokenName, count, checked);
   return (
-    <Touch
+    <Touchable
       role={kind === "period" ? "radio" : "checkbox"}
       aria-checked={checked}
       aria-label={label}
       onPress={onPress}
-      className={`grow items-center rounded-2xl border ${box} ${KINDS[kind].box}`}
+      className={`grow items-center rounded-2xl border ${box} ${KINDS[kind]}`}
     >
-      <Text className={`${KINDS[kind].name} ${text}`}>{name}</Text>
-      <Text className={`font-display text-xs ${text}`}>{formatCount(count)}</Text>
-    </Touch>
+      <Typography variant={kind === "year" ? "heading" : "small"} color={color}>
+        {name}
+      </Typography>
+      <Typography variant="smallFigure" color={color}>
+        {formatCount(count)}
+      </Typography>
+    </Touchable>
   );
 }

@@ -1,13 +1,14 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import X from "lucide-react-native/icons/x";
 import { useContext, useState, type ComponentType } from "react";
-import { Keyboard, Text, View } from "react-native";
-import Glyph from "@/components/Glyph";
+import { Keyboard, View } from "react-native";
+import Icon from "@/components/Icon";
 import IconButton from "@/components/IconButton";
-import Touch from "@/components/Touch";
+import Touchable from "@/components/Touchable";
+import Typography from "@/components/Typography";
 import { changeFilter, commitKeyword, useSearch } from "@/hooks/useSearch";
 import { groupLabel, NO_FILTER, type GroupName } from "@/search/filter";
-import type { Answered } from "../useResults";
+import { useAnsweredSearch } from "../SearchProvider";
 import type { SheetProps } from "./FilterSheet";
 import { FoldedContext } from "./folded";
 
@@ -15,15 +16,20 @@ interface Props {
   group: GroupName;
   name: string;
   sheet: ComponentType<SheetProps>;
-  search: Answered | null;
+}
+
+/** Apart from the chip, which need not render again for each new answer. */
+function OpenSheet({ sheet: GroupSheet, onClose }: Pick<Props, "sheet"> & Pick<SheetProps, "onClose">) {
+  const search = useAnsweredSearch();
+  return search && <GroupSheet search={search} onClose={onClose} />;
 }
 
 /** Opens a group's sheet. Once the group is on, it shows the choice and a ×. */
-export default function SheetChip({ group, name, sheet: GroupSheet, search }: Props) {
+export default function SheetChip({ group, name, sheet }: Props) {
   const choice = useSearch((state) => groupLabel(state.filter, group));
-  const folded = useContext(FoldedContext);
   const [open, setOpen] = useState(false);
   const active = choice !== "";
+  const keepsToOneLine = useContext(FoldedContext) && active;
   const show = (): void => {
     Keyboard.dismiss();
     commitKeyword();
@@ -31,22 +37,24 @@ export default function SheetChip({ group, name, sheet: GroupSheet, search }: Pr
   };
 
   return (
-    <View className={`flex-row items-center ${folded ? "max-w-64" : "max-w-full"} ${active ? "" : "grow"}`}>
+    <View className={`flex-row items-center ${keepsToOneLine ? "max-w-64" : "max-w-full"} ${active ? "" : "grow"}`}>
       {active && <View className="absolute inset-x-0 inset-y-1 rounded-[18px] bg-accent" />}
-      <Touch
+      <Touchable
         testID={`filter-${name.toLowerCase()}`}
         aria-label={active ? `${name}: ${choice}` : name}
         onPress={show}
         className={`shrink flex-row items-center py-1 ${active ? "pl-3" : "pl-1"}`}
       >
-        <Text
-          numberOfLines={folded ? 1 : 2}
-          className={`shrink text-[13px] font-bold ${active ? "text-black" : "text-white"}`}
+        <Typography
+          numberOfLines={keepsToOneLine ? 1 : 2}
+          variant="chip"
+          color={active ? "page" : "text"}
+          className="shrink"
         >
           {choice || name}
-        </Text>
-        {!active && <Glyph icon={ChevronDown} color="dim" size={14} />}
-      </Touch>
+        </Typography>
+        {!active && <Icon icon={ChevronDown} color="dim" size={14} />}
+      </Touchable>
       {active && (
         <IconButton
           icon={X}
@@ -56,7 +64,7 @@ export default function SheetChip({ group, name, sheet: GroupSheet, search }: Pr
           onPress={() => changeFilter({ [group]: NO_FILTER[group] })}
         />
       )}
-      {open && search && <GroupSheet search={search} onClose={() => setOpen(false)} />}
+      {open && <OpenSheet sheet={sheet} onClose={() => setOpen(false)} />}
     </View>
   );
 }

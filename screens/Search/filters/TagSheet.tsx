@@ -1,5 +1,5 @@
 import { useState } from "react";
-import Segments from "@/components/Segments";
+import SegmentedControl from "@/components/SegmentedControl";
 import { tagsByUse } from "@/journal/tags";
 import { tags } from "@/search/filters/tags";
 import FilterSheet, { type SheetProps } from "./FilterSheet";
@@ -19,7 +19,7 @@ export default function TagSheet({ search, onClose }: SheetProps) {
         countOf={tags.count(value, results.eligibleFor("tags"), scope)}
         onChange={setValue}
       >
-        <Segments
+        <SegmentedControl
           testID="tags"
           label="An entry must have"
           options={MODES}

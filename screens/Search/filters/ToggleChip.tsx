@@ -1,8 +1,9 @@
-import { Text, View } from "react-native";
+import { View } from "react-native";
 import { LOOKS } from "@/components/entryLooks";
-import Glyph from "@/components/Glyph";
-import Touch from "@/components/Touch";
-import type { EntryType, Status } from "@/journal/entry";
+import Touchable from "@/components/Touchable";
+import TypeIcon from "@/components/TypeIcon";
+import Typography from "@/components/Typography";
+import { ENTRY_TYPES, type EntryType, type Status } from "@/journal/entry";
 import { formatCount } from "@/journal/formatCount";
 import { capitalized } from "@/utils/text";
 import { optionLook } from "../optionLook";
@@ -19,10 +20,11 @@ interface Props {
 
 /** A type or status, as rows show it. Its count rides on its edge, so a new count changes no width. */
 export default function ToggleChip({ option, checked, count, onToggle, testID }: Props) {
-  const { icon, color, text, solid } = LOOKS[option];
-  const look = optionLook(capitalized(option), count, checked, { text, solid });
+  const { color, solid } = LOOKS[option];
+  const type = ENTRY_TYPES.find((other) => other === option);
+  const look = optionLook(capitalized(option), count, checked, { color, solid });
   return (
-    <Touch
+    <Touchable
       role="checkbox"
       aria-checked={checked}
       aria-label={look.label}
@@ -33,17 +35,21 @@ export default function ToggleChip({ option, checked, count, onToggle, testID }:
       <View
         className={`min-h-[34px] flex-row items-center justify-center gap-1 rounded-full border px-1.5 ${look.box}`}
       >
-        {icon && <Glyph icon={icon} color={checked ? "page" : count === 0 ? "dim" : color} size={16} />}
-        <Text className={`text-[13px] font-bold ${look.text}`}>{capitalized(option)}</Text>
+        {type && <TypeIcon type={type} color={look.color} size={16} />}
+        <Typography variant="chip" color={look.color}>
+          {capitalized(option)}
+        </Typography>
       </View>
       {count !== undefined && (
-        <Text
+        <Typography
           maxFontSizeMultiplier={1.2}
-          className={`absolute right-2.5 top-0 overflow-hidden rounded-full bg-black px-1 font-display text-xs/[14px] ${count === 0 ? "text-white/50" : text}`}
+          variant="smallFigure"
+          color={count === 0 ? "faint" : color}
+          className="absolute -top-px right-2.5 overflow-hidden rounded-full bg-black px-1"
         >
           {formatCount(count)}
-        </Text>
+        </Typography>
       )}
-    </Touch>
+    </Touchable>
   );
 }

@@ -3,7 +3,7 @@ import { GROUPS, type GroupValues } from "@/search/filter";
 import { toggled } from "@/search/filters/anyOf";
 import type { CountedGroup } from "@/search/filters/group";
 import { capitalized } from "@/utils/text";
-import type { Answered } from "../useResults";
+import { useAnsweredSearch } from "../SearchProvider";
 import PanelLine from "./PanelLine";
 import ToggleChip, { type Option } from "./ToggleChip";
 
@@ -12,10 +12,10 @@ interface Props<Name extends "types" | "statuses"> {
   /** What one option is. */
   kind: string;
   options: Readonly<GroupValues[Name]>;
-  search: Answered | null;
 }
 
-export default function ToggleChips<Name extends "types" | "statuses">({ group, kind, options, search }: Props<Name>) {
+export default function ToggleChips<Name extends "types" | "statuses">({ group, kind, options }: Props<Name>) {
+  const search = useAnsweredSearch();
   const chosen: Option[] = useSearch((state) => state.filter[group]);
   const { count }: CountedGroup<Option[], Option> = GROUPS[group];
   // An empty journal would be all zeros.

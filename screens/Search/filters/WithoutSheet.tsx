@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { ScrollView } from "react-native";
 import Field from "@/components/Field";
-import TextBox from "@/components/TextBox";
+import TextField from "@/components/TextField";
 import { KEYWORD_LIMIT } from "@/search/parse";
 import FilterSheet, { finishSheet, type SheetProps } from "./FilterSheet";
 
@@ -15,7 +15,7 @@ export default function WithoutSheet({ search, onClose }: SheetProps) {
     <FilterSheet title="Without" group="without" value={without} error={error} search={search} onClose={onClose}>
       <ScrollView keyboardShouldPersistTaps="handled" className="grow-0" contentContainerClassName="px-4 pb-4">
         <Field label={LABEL} error={error}>
-          <TextBox
+          <TextField
             testID="without-words"
             label={LABEL}
             placeholder="practice, warm-up"

@@ -1,11 +1,11 @@
 import Pin from "lucide-react-native/icons/pin";
 import { useState } from "react";
-import { Keyboard, Text } from "react-native";
+import { Keyboard } from "react-native";
 import Chip from "@/components/Chip";
-import Glyph from "@/components/Glyph";
-import Touch from "@/components/Touch";
+import Icon from "@/components/Icon";
+import Touchable from "@/components/Touchable";
+import Typography from "@/components/Typography";
 import { removeRecent } from "@/hooks/useRecents";
-import { filterKey } from "@/search/filter";
 import PanelLine from "../filters/PanelLine";
 import { recentLabel } from "./recentLabel";
 import RecentsSheet from "./RecentsSheet";
@@ -20,22 +20,25 @@ export default function RecentFilters() {
     setOpen(true);
   };
   return (
-    <PanelLine label="Recent filters">
+    <PanelLine scrolls label="Recent filters">
       {recents.length === 0 ? (
-        <Text className="pl-1 text-xs text-dim">
-          <Text className="font-bold">Recent filters</Text> will be here
-        </Text>
+        <Typography variant="caption" color="dim" className="pl-1">
+          Recent filters will be here
+        </Typography>
       ) : (
-        <Touch aria-label="Pin or read recent filters" onPress={show} className="flex-row items-center gap-1 px-1">
-          <Text className="text-xs font-bold text-accent">Recent filters</Text>
-          <Glyph icon={Pin} color="accent" size={14} />
-        </Touch>
+        <Touchable aria-label="Pin or read recent filters" onPress={show} className="flex-row items-center gap-1 px-1">
+          <Typography variant="caption" color="accent">
+            Recent filters
+          </Typography>
+          <Icon icon={Pin} color="accent" size={14} />
+        </Touchable>
       )}
-      {recents.map((recent) => {
+      {recents.map((recent, at) => {
         const text = recentLabel(recent);
         return (
           <Chip
-            key={filterKey(recent)}
+            // By place, so that a growing search rewrites its chip and does not mount another.
+            key={at}
             testID="recent-filter"
             text={text}
             label={recent.pinned ? `${text}, pinned` : undefined}

@@ -1,10 +1,11 @@
 import Pin from "lucide-react-native/icons/pin";
 import { useState } from "react";
-import { ScrollView, Text, View } from "react-native";
-import Glyph from "@/components/Glyph";
+import { ScrollView, View } from "react-native";
+import Icon from "@/components/Icon";
 import Notice from "@/components/Notice";
 import Sheet from "@/components/Sheet";
-import Touch from "@/components/Touch";
+import Touchable from "@/components/Touchable";
+import Typography from "@/components/Typography";
 import { pinRecent } from "@/hooks/useRecents";
 import { filterKey } from "@/search/filter";
 import { canPin, MOST_PINNED } from "@/search/recents/history";
@@ -41,24 +42,24 @@ export default function RecentsSheet({ recents, onApply, onClose }: Props) {
           const { pinned } = recent;
           return (
             <View key={filterKey(recent)} className="flex-row gap-2">
-              <Touch
+              <Touchable
                 onPress={() => {
                   onApply(recent);
                   onClose();
                 }}
                 className="flex-1 justify-center rounded-2xl bg-white/10 px-4 py-3"
               >
-                <Text className="text-left text-base font-bold text-white">{text}</Text>
-              </Touch>
-              <Touch
+                <Typography className="text-left">{text}</Typography>
+              </Touchable>
+              <Touchable
                 role="checkbox"
                 aria-checked={pinned}
                 aria-label={`Pin ${text}`}
                 onPress={() => pin(recent, !pinned)}
                 className={`items-center justify-center rounded-2xl border px-3 ${optionLook(text, undefined, pinned).box}`}
               >
-                <Glyph icon={Pin} color={pinned ? "page" : "text"} size={20} />
-              </Touch>
+                <Icon icon={Pin} color={pinned ? "page" : "text"} size={20} />
+              </Touchable>
             </View>
           );
         })}

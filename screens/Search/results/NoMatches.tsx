@@ -1,14 +1,15 @@
 import { useEffect, useState } from "react";
-import { Text, View } from "react-native";
+import { View } from "react-native";
 import Chip from "@/components/Chip";
 import ChipRow from "@/components/ChipRow";
+import Typography from "@/components/Typography";
 import { changeFilter, startSearch } from "@/hooks/useSearch";
 import { wayOutLabel, waysOut, type WayOut } from "@/search/waysOut";
-import type { Answered } from "../useResults";
+import type { AnsweredSearch } from "../SearchProvider";
 
 /** It stands above the close matches, and so keeps to two lines, whose height never changes. */
-export default function NoMatches({ search }: { search: Answered }) {
-  const [found, setFound] = useState<{ search: Answered; ways: WayOut[] } | null>(null);
+export default function NoMatches({ search }: { search: AnsweredSearch }) {
+  const [found, setFound] = useState<{ search: AnsweredSearch; ways: WayOut[] } | null>(null);
   useEffect(() => {
     const { text, filter, scope } = search;
     const timer = setTimeout(() => setFound({ search, ways: waysOut(text, filter, scope) }), 0);
@@ -18,7 +19,7 @@ export default function NoMatches({ search }: { search: Answered }) {
 
   return (
     <View className="gap-1 pb-2">
-      <Text className="px-1 text-base font-bold text-white">No matching entries</Text>
+      <Typography className="px-1">No matching entries</Typography>
       <View className="flex-row items-center gap-1.5">
         <ChipRow label="Ways out" inset>
           {ways.map((way) => {

@@ -1,20 +1,19 @@
 import { useScrollToTop } from "@react-navigation/native";
 import type { FlashListRef } from "@shopify/flash-list";
 import { useEffectEvent, useLayoutEffect, useMemo, useRef, useState } from "react";
-import { Keyboard, Text, View } from "react-native";
+import { Keyboard } from "react-native";
 import EntryRow from "@/components/EntryRow";
 import RowList from "@/components/RowList";
+import Typography from "@/components/Typography";
 import { useGrowingLimit } from "@/hooks/useGrowingLimit";
-import { useEntries } from "@/hooks/useOnScreen";
 import { noteOpened } from "@/hooks/useRecents";
-import { useSearch } from "@/hooks/useSearch";
+import { markUsed, useSearch } from "@/hooks/useSearch";
 import type { Entry } from "@/journal/entry";
-import { gamesOf, shownName } from "@/journal/games";
 import { filterKey } from "@/search/filter";
 import { closeMarker, matchMarker, type Marker } from "@/search/present/marker";
 import type { Results } from "@/search/search";
+import { useAnsweredSearch, type AnsweredSearch } from "../SearchProvider";
 import type { Folding } from "../useFolding";
-import type { Answered } from "../useResults";
 import ResultsHeader from "./ResultsHeader";
 import ShowCloseMatches from "./ShowCloseMatches";
 
@@ -24,8 +23,13 @@ const kindOf = (item: Item): string => item.kind;
 const rowsOf = (entries: Entry[], marker?: Marker): Item[] =>
   entries.map((entry) => ({ kind: "entry", entry, marker }));
 
-function itemsOf({ text, results }: Answered, limit: number, closeAskedFor: boolean): Item[] {
-  const matches = rowsOf(results.matches(limit), text ? matchMarker(text) : undefined);
+function itemsOf(
+  { text, results }: AnsweredSearch,
+  marker: Marker | undefined,
+  limit: number,
+  closeAskedFor: boolean,
+): Item[] {
+  const matches = rowsOf(results.matches(limit), marker);
   if (!text || matches.length < results.count) return matches;
   if (!results.showsClose && !closeAskedFor) return [...matches, { kind: "more", results }];
   const close = results.closeMatches();
@@ -33,15 +37,14 @@ function itemsOf({ text, results }: Answered, limit: number, closeAskedFor: bool
 }
 
 interface Props {
-  search: Answered | null;
+  folded: boolean;
   folding: Folding;
-  onScrollDown: () => void;
 }
 
-export default function ResultList({ search, folding, onScrollDown }: Props) {
+export default function ResultList({ folded, folding }: Props) {
+  const search = useAnsweredSearch();
   const list = useRef<FlashListRef<Item>>(null);
   useScrollToTop(list);
-  const games = gamesOf(useEntries());
 
   // A new query starts at the top, while an edit to the journal leaves the list where it is.
   const queryKey = useSearch(({ filter, sort }) => filterKey(filter) + sort);
@@ -53,30 +56,30 @@ export default function ResultList({ search, folding, onScrollDown }: Props) {
   useLayoutEffect(() => toTop(), [queryKey]);
   const [closeAskedFor, setCloseAskedFor] = useState<string | null>(null);
   const showsClose = closeAskedFor === queryKey;
-  const items = useMemo(() => (search ? itemsOf(search, limit, showsClose) : []), [search, limit, showsClose]);
+  // Apart from the items, so that a row which outlasts a change of filter keeps its marks.
+  const text = search?.text;
+  const marker = useMemo(() => (text ? matchMarker(text) : undefined), [text]);
+  const items = useMemo(
+    () => (search ? itemsOf(search, marker, limit, showsClose) : []),
+    [search, marker, limit, showsClose],
+  );
 
   const renderItem = ({ item }: { item: Item }) =>
     item.kind === "entry" ? (
-      <View className="pb-1.5">
-        <EntryRow
-          dated
-          entry={item.entry}
-          game={shownName(games, item.entry.game)}
-          marker={item.marker}
-          onOpen={noteOpened}
-        />
-      </View>
+      <EntryRow dated entry={item.entry} marker={item.marker} onOpen={noteOpened} />
     ) : item.kind === "more" ? (
       <ShowCloseMatches results={item.results} onPress={() => setCloseAskedFor(queryKey)} />
     ) : (
-      <Text
+      <Typography
         testID="close-matches"
         role="heading"
         aria-level={2}
-        className="px-1 pb-2 pt-1 font-display text-base text-dim"
+        variant="figure"
+        color="dim"
+        className="px-1 pb-2 pt-1"
       >
         Close matches
-      </Text>
+      </Typography>
     );
 
   return (
@@ -86,14 +89,16 @@ export default function ResultList({ search, folding, onScrollDown }: Props) {
       renderItem={renderItem}
       getItemType={kindOf}
       onEndReached={grow}
-      onScroll={(event) => folding.onScroll(event) && onScrollDown()}
+      onScroll={(event) => folding.onScroll(event) && markUsed()}
       onScrollBeginDrag={() => {
         folding.onDrag(true);
         Keyboard.dismiss();
       }}
       onScrollEndDrag={() => folding.onDrag(false)}
+      // Under the unfolded filters few of these tall rows show, and the first swipe uncovers as many again.
+      drawDistance={text && !folded ? 150 : undefined}
       automaticallyAdjustKeyboardInsets
-      ListHeaderComponent={<ResultsHeader search={search} />}
+      ListHeaderComponent={ResultsHeader}
     />
   );
 }

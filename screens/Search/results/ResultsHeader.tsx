@@ -1,12 +1,13 @@
 import { View } from "react-native";
 import FirstEntryPrompt from "@/components/FirstEntryPrompt";
 import { isEmptyFilter } from "@/search/filter";
-import type { Answered } from "../useResults";
+import { useAnsweredSearch } from "../SearchProvider";
 import NoMatches from "./NoMatches";
 import SortButton from "./SortButton";
 import Summary from "./Summary";
 
-export default function ResultsHeader({ search }: { search: Answered | null }) {
+export default function ResultsHeader() {
+  const search = useAnsweredSearch();
   return (
     <>
       <View className="flex-row items-center gap-2">

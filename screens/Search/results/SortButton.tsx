@@ -1,9 +1,10 @@
 import ArrowUpDown from "lucide-react-native/icons/arrow-up-down";
 import { useState } from "react";
-import { Text, View } from "react-native";
-import Glyph from "@/components/Glyph";
+import { View } from "react-native";
+import Icon from "@/components/Icon";
 import Sheet from "@/components/Sheet";
-import Touch from "@/components/Touch";
+import Touchable from "@/components/Touchable";
+import Typography from "@/components/Typography";
 import { changeSort, useSearch } from "@/hooks/useSearch";
 import { SORTS, type Sort } from "@/search/sort";
 import { capitalized } from "@/utils/text";
@@ -23,17 +24,17 @@ export default function SortButton() {
   };
   return (
     <>
-      <Touch
+      <Touchable
         testID="search-sort"
         aria-label={`Sort: ${nameOf(sort)}`}
         onPress={() => setOpen(true)}
         className="flex-row items-center gap-1 pr-1"
       >
-        <Glyph icon={ArrowUpDown} color="accent" size={16} />
-        <Text maxFontSizeMultiplier={1.3} className="text-[13px] font-bold text-accent">
+        <Icon icon={ArrowUpDown} color="accent" size={16} />
+        <Typography maxFontSizeMultiplier={1.3} variant="chip" color="accent">
           {nameOf(sort)}
-        </Text>
-      </Touch>
+        </Typography>
+      </Touchable>
       {open && (
         <Sheet title="Sort" onClose={() => setOpen(false)}>
           <View role="radiogroup" aria-label="Sort" className="gap-2 px-4 pb-4">

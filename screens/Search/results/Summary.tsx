@@ -1,4 +1,5 @@
 import { Text } from "react-native";
+import Typography from "@/components/Typography";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import type { Results } from "@/search/search";
 import { entryCount, playTime } from "@/utils/text";
@@ -19,7 +20,7 @@ export default function Summary({ results }: { results: Results | null }) {
   useAnnouncement(totals ? `${count}, ${totals}` : count);
 
   return (
-    <Text role="status" aria-live="polite" className="flex-1 py-1 pl-1 text-[13px] font-bold text-dim">
+    <Typography role="status" aria-live="polite" variant="chip" color="dim" className="flex-1 py-1 pl-1">
       {results ? (
         <>
           <Text testID="search-count" className="text-white">
@@ -31,6 +32,6 @@ export default function Summary({ results }: { results: Results | null }) {
       ) : (
         "Preparing search…"
       )}
-    </Text>
+    </Typography>
   );
 }

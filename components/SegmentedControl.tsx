@@ -1,5 +1,6 @@
-import { Text, View } from "react-native";
-import Touch from "./Touch";
+import { View } from "react-native";
+import Touchable from "./Touchable";
+import Typography from "./Typography";
 
 interface Props<Option extends string> {
   label: string;
@@ -11,7 +12,7 @@ interface Props<Option extends string> {
   testID?: string;
 }
 
-export default function Segments<Option extends string>({
+export default function SegmentedControl<Option extends string>({
   label,
   options,
   value,
@@ -22,7 +23,7 @@ export default function Segments<Option extends string>({
   return (
     <View role="radiogroup" aria-label={label} className="flex-row rounded-2xl bg-white/10">
       {options.map((option) => (
-        <Touch
+        <Touchable
           key={option}
           testID={testID && `${testID}-${option}`}
           role="radio"
@@ -30,14 +31,10 @@ export default function Segments<Option extends string>({
           onPress={() => onChange(option)}
           className={`flex-1 items-center justify-center rounded-2xl px-1 ${option === value ? "bg-accent" : ""}`}
         >
-          <Text
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            className={`text-base font-bold ${option === value ? "text-black" : "text-white"}`}
-          >
+          <Typography numberOfLines={1} adjustsFontSizeToFit color={option === value ? "page" : "text"}>
             {nameOf(option)}
-          </Text>
-        </Touch>
+          </Typography>
+        </Touchable>
       ))}
     </View>
   );

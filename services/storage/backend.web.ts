@@ -1,12 +1,12 @@
 import { delMany, getMany, keys, set } from "idb-keyval";
-import type { Device } from "@/types/storage";
+import type { StorageBackend } from "@/types/storage";
 import { LoadError } from "./errors";
 
 const NAME = "gaming-session-log";
 const otherTabs = new BroadcastChannel(NAME);
 
 /** IndexedDB, because AsyncStorage's web form is localStorage, which holds about 5 MB. */
-export const device: Device = {
+export const backend: StorageBackend = {
   getMany: async (names) => (await getMany<unknown>(names)).map((text) => (text === undefined ? null : String(text))),
   set: (name, text) => set(name, text),
   removeMany: (names) => delMany(names),

@@ -1,12 +1,12 @@
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { View } from "react-native";
 import { useIs24Hour } from "@/hooks/useClock";
-import type { MomentPickerProps } from "@/types/pickers";
+import type { DateTimeFieldProps } from "@/types/pickers";
 import { clockTime, shortDate } from "@/utils/text";
 import PickerButton from "./PickerButton";
 
 /** Android has one dialog for a date and another for a time, so each gets a button. */
-export default function MomentPicker({ label, mode, value, onChange, testID }: MomentPickerProps) {
+export default function DateTimeField({ label, mode, value, onChange, testID }: DateTimeFieldProps) {
   const is24Hour = useIs24Hour();
   const shown = value && { date: shortDate(value), time: clockTime(value, is24Hour) };
   const dialogs = mode === "datetime" ? (["date", "time"] as const) : [mode];

@@ -9,7 +9,7 @@ interface Choice<Id extends string> {
   testID?: string;
 }
 
-interface Question<Id extends string = string> {
+interface Dialog<Id extends string = string> {
   title: string;
   message: string;
   /** At most two, which with the way out is all that Android's dialog holds. */
@@ -18,36 +18,36 @@ interface Question<Id extends string = string> {
   dismiss: string;
 }
 
-interface OpenQuestion extends Question {
+interface OpenDialog extends Dialog {
   answer: (id: string | null) => void;
 }
 
 /** The dialogs that are waiting. The first one shows. */
-export const useQuestion = create<{ open: OpenQuestion[] }>(() => ({ open: [] }));
+export const useDialogs = create<{ open: OpenDialog[] }>(() => ({ open: [] }));
 
 /** Resolves with the chosen id, or null when the dialog is dismissed. */
-export function ask<Id extends string>(question: Question<Id>): Promise<Id | null> {
-  const isOpen = useQuestion.getState().open.some(({ title }) => title === question.title);
+export function showDialog<Id extends string>(dialog: Dialog<Id>): Promise<Id | null> {
+  const isOpen = useDialogs.getState().open.some(({ title }) => title === dialog.title);
   // A double tap asks twice, and one dialog is enough.
   if (isOpen) return Promise.resolve(null);
   return new Promise((resolve) => {
-    const asked: OpenQuestion = {
-      ...question,
+    const asked: OpenDialog = {
+      ...dialog,
       answer(id) {
-        useQuestion.setState(({ open }) => ({ open: open.filter((other) => other !== asked) }));
+        useDialogs.setState(({ open }) => ({ open: open.filter((other) => other !== asked) }));
         resolve(id as Id | null);
       },
     };
-    useQuestion.setState(({ open }) => ({ open: [...open, asked] }));
+    useDialogs.setState(({ open }) => ({ open: [...open, asked] }));
   });
 }
 
-export function tell(title: string, message: string): void {
-  void ask({ title, message, choices: [], dismiss: "OK" });
+export function showAlert(title: string, message: string): void {
+  void showDialog({ title, message, choices: [], dismiss: "OK" });
 }
 
 export function reportSaveFailure(error: unknown): void {
   const { title, detail } = explainSaveFailure(error, "Nothing was changed.");
   haptics.outcome("Error");
-  tell(title, detail);
+  showAlert(title, detail);
 }

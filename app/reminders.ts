@@ -1,12 +1,12 @@
 import { AppState } from "react-native";
+import { useClock } from "@/hooks/useClock";
+import { showAlert } from "@/hooks/useDialogs";
+import { changeSettings } from "@/hooks/useSettings";
+import { useStored } from "@/hooks/useStored";
 import { planReminders } from "@/journal/reminders";
 import { scheduler } from "@/services/scheduler";
 import { createQueue } from "@/utils/queue";
 import { ALLOW_NOTIFICATIONS } from "@/utils/text";
-import { useClock } from "./useClock";
-import { tell } from "./useQuestion";
-import { changeSettings } from "./useSettings";
-import { useStored } from "./useStored";
 
 const oneAtATime = createQueue();
 let scheduled: string | null = null;
@@ -14,7 +14,7 @@ let scheduled: string | null = null;
 async function rebuild(): Promise<void> {
   if (useStored.getState().settings.notifications && !(await scheduler.hasPermission())) {
     await changeSettings({ notifications: false });
-    tell("Reminders are off", `Notifications are no longer allowed. ${ALLOW_NOTIFICATIONS}`);
+    showAlert("Reminders are off", `Notifications are no longer allowed. ${ALLOW_NOTIFICATIONS}`);
   }
   const { entries, settings } = useStored.getState();
   const days = settings.notifications ? planReminders(entries, settings.reminderTime, Date.now()) : [];
@@ -28,7 +28,7 @@ async function rebuild(): Promise<void> {
 function requestRebuild(): void {
   oneAtATime(rebuild).catch(() => {
     if (useStored.getState().settings.notifications)
-      tell("Couldn't set the reminder", "The app will try again when you next open it.");
+      showAlert("Couldn't set the reminder", "The app will try again when you next open it.");
   });
 }
 

@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
-import { Text, View } from "react-native";
+import { View } from "react-native";
 import { formatCount } from "@/journal/formatCount";
-import Touch from "./Touch";
+import Touchable from "./Touchable";
+import Typography from "./Typography";
 
 const CARD = "grow items-center gap-1 rounded-3xl bg-white/10 px-1.5 py-4 min-w-[30%]";
 
@@ -15,20 +16,22 @@ interface Props {
 }
 
 /** A card with one big number. Several share a row, and wrap when they do not fit. */
-export default function Figure({ value, label, icon, onPress, testID }: Props) {
+export default function StatCard({ value, label, icon, onPress, testID }: Props) {
   const content = (
     <>
       {icon}
-      <Text testID={testID} className="font-display text-3xl text-white">
+      <Typography testID={testID} variant="hero">
         {typeof value === "number" ? formatCount(value) : value}
-      </Text>
-      <Text className="max-w-20 text-center text-xs font-bold text-dim min-[375px]:max-w-40">{label}</Text>
+      </Typography>
+      <Typography variant="caption" color="dim" className="max-w-20 text-center min-[375px]:max-w-40">
+        {label}
+      </Typography>
     </>
   );
   return onPress ? (
-    <Touch onPress={onPress} className={CARD}>
+    <Touchable onPress={onPress} className={CARD}>
       {content}
-    </Touch>
+    </Touchable>
   ) : (
     <View accessible className={CARD}>
       {content}

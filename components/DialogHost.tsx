@@ -1,13 +1,13 @@
 import { useEffect } from "react";
 import { Alert, type AlertButton } from "react-native";
-import { useQuestion } from "@/hooks/useQuestion";
+import { useDialogs } from "@/hooks/useDialogs";
 
-/** Shows questions in the system's own dialog, which also appears over a modal screen. */
-export default function QuestionHost() {
-  const question = useQuestion(({ open }) => open.at(0));
+/** Shows each in the system's own dialog, which also appears over a modal screen. */
+export default function DialogHost() {
+  const dialog = useDialogs(({ open }) => open.at(0));
   useEffect(() => {
-    if (!question) return;
-    const { title, message, choices, dismiss, answer } = question;
+    if (!dialog) return;
+    const { title, message, choices, dismiss, answer } = dialog;
     const buttons: AlertButton[] = [
       { text: dismiss, style: "cancel", onPress: () => answer(null) },
       // Android gives the last button the main place.
@@ -22,6 +22,6 @@ export default function QuestionHost() {
       onDismiss: () => answer(null),
       userInterfaceStyle: "dark",
     });
-  }, [question]);
+  }, [dialog]);
   return null;
 }

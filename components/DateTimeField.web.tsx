@@ -2,7 +2,7 @@ import { format } from "date-fns/format";
 import { isValid } from "date-fns/isValid";
 import { parseISO } from "date-fns/parseISO";
 import { useState } from "react";
-import type { MomentPickerProps } from "@/types/pickers";
+import type { DateTimeFieldProps } from "@/types/pickers";
 
 const FIELDS = {
   date: { type: "date", pattern: "yyyy-MM-dd", max: "9999-12-31", day: "" },
@@ -12,7 +12,7 @@ const FIELDS = {
 };
 
 /** The browser's own date and time field. While it has the focus it shows what is typed, even a half date. */
-export default function MomentPicker({ label, mode, value, onChange, onClear, testID }: MomentPickerProps) {
+export default function DateTimeField({ label, mode, value, onChange, onClear, testID }: DateTimeFieldProps) {
   const { type, pattern, max, day } = FIELDS[mode];
   const [typed, setTyped] = useState<string | null>(null);
   const report = (input: HTMLInputElement): void => {

@@ -2,7 +2,7 @@ import { Text } from "react-native";
 import type { Run } from "@/search/present/highlight";
 
 /** Text with its matches highlighted, and the `current` one set apart. It goes inside a Text, whose style it takes. */
-export default function Marked({ runs, current }: { runs: Run[]; current?: number }) {
+export default function HighlightedText({ runs, current }: { runs: Run[]; current?: number }) {
   return runs.map(({ text, match }, at) =>
     match === undefined ? (
       text

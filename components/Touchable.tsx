@@ -3,18 +3,18 @@ import { recordTap } from "@/hooks/useLastTap";
 import { haptics } from "@/services/haptics";
 import { pressOnSpace } from "@/utils/spaceKey";
 
-export interface TouchProps extends Omit<PressableProps, "onPress" | "role"> {
+export interface TouchableProps extends Omit<PressableProps, "onPress" | "role"> {
   onPress: () => void;
-  role?: "button" | "checkbox" | "radio" | "tab" | "switch";
+  role?: "button" | "checkbox" | "radio" | "tab";
   /** It stays where it is, so a second tap on it is meant for it. A toggle always does. */
   repeatable?: boolean;
 }
 
 /** Everything that can be tapped: thumb-sized, dimmed while pressed, and with a tick when it makes a selection. */
-export default function Touch({ onPress, role = "button", repeatable, className = "", ...props }: TouchProps) {
+export default function Touchable({ onPress, role = "button", repeatable, className = "", ...props }: TouchableProps) {
   const selects = role !== "button";
   const press = (event?: GestureResponderEvent): void => {
-    if (!repeatable && role !== "checkbox" && role !== "switch") recordTap(event);
+    if (!repeatable && role !== "checkbox") recordTap(event);
     if (selects) haptics.tick();
     onPress();
   };

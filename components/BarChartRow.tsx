@@ -1,4 +1,5 @@
-import { Text, View } from "react-native";
+import { View } from "react-native";
+import Typography from "./Typography";
 
 interface Props {
   label: string;
@@ -10,13 +11,17 @@ interface Props {
   testID?: string;
 }
 
-export default function Bar({ label, figure, detail, share, testID }: Props) {
+export default function BarChartRow({ label, figure, detail, share, testID }: Props) {
   return (
     <View accessible testID={testID} className="gap-1">
       <View className="flex-row flex-wrap items-baseline justify-end gap-x-2">
-        <Text className="shrink grow text-left text-base font-bold text-white">{label}</Text>
-        {detail !== undefined && <Text className="text-sm font-semibold text-dim">{detail}</Text>}
-        <Text className="font-display text-lg text-white">{figure}</Text>
+        <Typography className="shrink grow text-left">{label}</Typography>
+        {detail !== undefined && (
+          <Typography variant="small" color="dim">
+            {detail}
+          </Typography>
+        )}
+        <Typography variant="figure">{figure}</Typography>
       </View>
       <View className="h-3 overflow-hidden rounded-full bg-white/10">
         <View className="h-full rounded-full bg-accent" style={{ width: `${100 * share}%` }} />

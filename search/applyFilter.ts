@@ -3,7 +3,7 @@ import type { Scope } from "./filters/group";
 import type { Doc } from "./indexing/searchIndex";
 
 /** Some documents, held against each active group of a filter. */
-export interface Narrowed {
+export interface Filtered {
   groups: GroupName[];
   /** For each document, the groups that it fails, as bits in the order of `groups`. */
   faults: Uint16Array;
@@ -21,7 +21,7 @@ function failingOnly(docs: Doc[], faults: Uint16Array, spared: number): Doc[] {
   return kept;
 }
 
-export function narrow(all: Doc[], filter: Filter, scope: Scope): Narrowed {
+export function applyFilter(all: Doc[], filter: Filter, scope: Scope): Filtered {
   const groups = activeGroups(filter);
   const faults = new Uint16Array(all.length);
   groups.forEach((name, at) => groupOf(name).mark(filter[name], all, faults, 1 << at, scope));

@@ -1,7 +1,6 @@
-import { useMemo } from "react";
-import { useOnScreen, useToday } from "@/hooks/useOnScreen";
+import { createContext, useContext, useMemo, type ReactNode } from "react";
+import { useIndexOnScreen, useToday } from "@/hooks/useOnScreen";
 import { useSearch } from "@/hooks/useSearch";
-import { useSearchIndex } from "@/hooks/useSearchIndex";
 import type { Filter } from "@/search/filter";
 import type { Scope } from "@/search/filters/group";
 import type { Doc } from "@/search/indexing/searchIndex";
@@ -9,10 +8,8 @@ import { canAnswer, resultsOf, searchText, type Results } from "@/search/search"
 import type { Sort } from "@/search/sort";
 import type { TextSearch } from "@/search/textSearch";
 
-const indexStore = useSearchIndex;
-
 /** A search with its answer. */
-export interface Answered {
+export interface AnsweredSearch {
   scope: Scope;
   text: TextSearch<Doc> | null;
   filter: Filter;
@@ -20,19 +17,27 @@ export interface Answered {
   results: Results;
 }
 
+const SearchContext = createContext<AnsweredSearch | null>(null);
+
 /** The current search. Null while the journal is being indexed. */
-export function useResults(): Answered | null {
+export function useAnsweredSearch(): AnsweredSearch | null {
+  return useContext(SearchContext);
+}
+
+/** Answers the search once for the whole screen. Only the parts that read the answer render again when it changes. */
+export default function SearchProvider({ children }: { children: ReactNode }) {
   const now = useToday();
-  const index = useOnScreen(indexStore, (state) => state.index);
+  const index = useIndexOnScreen((state) => state.index);
   const filter = useSearch((state) => state.filter);
   const sort = useSearch((state) => state.sort);
   const { keyword } = filter;
 
   // Two steps, so that a chip reuses the keyword's matches.
   const text = useMemo(() => index && searchText(index, keyword), [index, keyword]);
-  return useMemo(() => {
+  const search = useMemo(() => {
     if (!index || !canAnswer(index, filter)) return null;
     const scope = { index, now };
     return { scope, text, filter, sort, results: resultsOf(text, filter, sort, scope) };
   }, [index, text, filter, sort, now]);
+  return <SearchContext value={search}>{children}</SearchContext>;
 }

@@ -1,11 +1,11 @@
 import DateTimePicker from "@react-native-community/datetimepicker";
 import { View } from "react-native";
 import { usePalette } from "@/hooks/useSettings";
-import type { MomentPickerProps } from "@/types/pickers";
+import type { DateTimeFieldProps } from "@/types/pickers";
 import PickerButton from "./PickerButton";
 
 /** iOS: the system's compact picker, which opens its own calendar and wheels. */
-export default function MomentPicker({ label, mode, value, onChange, testID }: MomentPickerProps) {
+export default function DateTimeField({ label, mode, value, onChange, testID }: DateTimeFieldProps) {
   const { accent } = usePalette();
   // The picker cannot be empty, so it appears on a tap, at today.
   if (value === null) return <PickerButton label={label} value={null} onPress={() => onChange(new Date())} />;

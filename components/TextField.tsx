@@ -15,7 +15,7 @@ interface Props extends TextInputProps {
 /** Keeps the keyboard up on Return. A browser knows only the older `blurOnSubmit`. */
 const MOVE_ON = { enterKeyHint: "next", submitBehavior: "submit", blurOnSubmit: false } as const;
 
-export default function TextBox({ label, invalid = false, compact = false, next, className = "", ...props }: Props) {
+export default function TextField({ label, invalid = false, compact = false, next, className = "", ...props }: Props) {
   const palette = usePalette();
   // A placeholder is set in the field's own font, and must not pass for a value.
   const font = props.value === "" ? "font-normal italic" : props.multiline ? "font-normal" : "font-semibold";

@@ -1,23 +1,24 @@
-import { Modal, ScrollView, Text, View } from "react-native";
-import { useQuestion } from "@/hooks/useQuestion";
+import { Modal, ScrollView, View } from "react-native";
+import { useDialogs } from "@/hooks/useDialogs";
 import ActionButton from "./ActionButton";
 import DoubleTapShield from "./DoubleTapShield";
 import ThemeScope from "./ThemeScope";
+import Typography from "./Typography";
 
 /** A browser has no dialog with named buttons, so this draws one. */
-export default function QuestionHost() {
-  const question = useQuestion(({ open }) => open.at(0));
-  if (!question) return null;
-  const { title, message, choices, dismiss, answer } = question;
+export default function DialogHost() {
+  const dialog = useDialogs(({ open }) => open.at(0));
+  if (!dialog) return null;
+  const { title, message, choices, dismiss, answer } = dialog;
   return (
     <Modal key={title} transparent aria-label={title} onRequestClose={() => answer(null)}>
       <ThemeScope>
         <ScrollView className="bg-black/80" contentContainerClassName="grow items-center justify-center p-4">
           <View className="w-full max-w-sm gap-2 rounded-[32px] border-2 border-white/10 bg-raised p-6">
-            <Text role="heading" tabIndex={-1} className="text-center font-display text-2xl text-white outline-none">
+            <Typography role="heading" tabIndex={-1} variant="title" className="text-center outline-none">
               {title}
-            </Text>
-            <Text className="mb-2 text-center text-base font-semibold text-white">{message}</Text>
+            </Typography>
+            <Typography className="mb-2 text-center">{message}</Typography>
             {choices.map(({ id, label, destructive, testID }) => (
               <ActionButton
                 key={id}
