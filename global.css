@@ -8,9 +8,10 @@
     min-width: 0;
   }
 
-  /* A switch is drawn lower than a thumb needs. */
+  /* A switch is drawn smaller than a thumb needs. */
   input[role="switch"] {
-    top: -8px !important;
+    inset: -12px -4px !important;
+    width: 48px !important;
     height: 44px !important;
   }
 

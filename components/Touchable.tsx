@@ -6,7 +6,7 @@ import { pressOnSpace } from "@/utils/spaceKey";
 export interface TouchableProps extends Omit<PressableProps, "onPress" | "role"> {
   onPress: () => void;
   role?: "button" | "checkbox" | "radio" | "tab";
-  /** It stays where it is, so a second tap on it is meant for it. A toggle always does. */
+  /** It stays where it is, so a second tap on it is meant for it. A toggle or a tab always does. */
   repeatable?: boolean;
 }
 
@@ -14,7 +14,7 @@ export interface TouchableProps extends Omit<PressableProps, "onPress" | "role">
 export default function Touchable({ onPress, role = "button", repeatable, className = "", ...props }: TouchableProps) {
   const selects = role !== "button";
   const press = (event?: GestureResponderEvent): void => {
-    if (!repeatable && role !== "checkbox") recordTap(event);
+    if (!repeatable && role !== "checkbox" && role !== "tab") recordTap(event);
     if (selects) haptics.tick();
     onPress();
   };

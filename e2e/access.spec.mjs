@@ -34,6 +34,7 @@ async function tour(app, theme, look) {
     await look(tab);
   }
   await app.id("search-keyword").fill("w");
+  await app.button("Show all filters").waitFor();
   await app.id("chip-type-session").click();
   await look("results");
   await app.button("Show all filters").click();

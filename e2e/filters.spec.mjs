@@ -156,7 +156,7 @@ test("the filters fold while the player types or scrolls, and every active one s
   };
   await atRest();
 
-  await app.id("search-keyword").click();
+  await app.id("search-keyword").fill("a");
   await expect(app.id("active-filters").getByText("This year")).toBeInViewport({ ratio: 1 });
   await app.id("chip-type-session").click();
   await expect(app.id("chip-type-session")).toBeChecked();

@@ -1,6 +1,7 @@
 import { create } from "zustand";
 import type { Work } from "@/journal/work";
 import { emptyIndex, indexEntries, indexText, unreadCount, type SearchIndex } from "@/search/indexing/searchIndex";
+import { prepareSuggestions } from "@/search/suggestions";
 import { runInSlices } from "@/utils/slices";
 import { useStored } from "./useStored";
 
@@ -16,6 +17,7 @@ export const useSearchIndex = create<{ index: SearchIndex | null }>(() => ({ ind
 export function followJournal(): () => void {
   let index = emptyIndex();
   let running = false;
+  let isFirst = true;
   let stopped = false;
   let timer: ReturnType<typeof setTimeout>;
   const isBehind = (): boolean => index.entries !== useStored.getState().entries;
@@ -31,6 +33,11 @@ export function followJournal(): () => void {
       if (step.done) useSearchIndex.setState({ index: (index = step.value) });
     } while (isBehind() && !stopped);
     running = false;
+    if (stopped || !isFirst) return;
+    // Only at launch: later it would cost every save what it spares one keyword.
+    isFirst = false;
+    yield 1;
+    prepareSuggestions(index.entries);
   }
 
   function startSoon(): void {

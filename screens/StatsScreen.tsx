@@ -60,9 +60,11 @@ export default function StatsScreen() {
             ) : (
               <>
                 <Section title="Longest sessions">
-                  {longestSessions.map((entry) => (
-                    <EntryRow key={entry.id} entry={entry} dated />
-                  ))}
+                  <View className="-mb-2">
+                    {longestSessions.map((entry) => (
+                      <EntryRow key={entry.id} entry={entry} dated />
+                    ))}
+                  </View>
                 </Section>
                 <Section title="Top games">
                   <Card>

@@ -12,8 +12,8 @@ type NameDoc<Item> = Indexed & { item: Item };
 
 const corpora = new WeakMap<Named[], Corpus<NameDoc<Named>>>();
 
-/** A list is indexed once, when it is first searched. */
-function corpusOfNames<Item extends Named>(items: Item[]): Corpus<NameDoc<Item>> {
+/** A list is indexed once, ahead of its first search if the caller can. */
+export function corpusOfNames<Item extends Named>(items: Item[]): Corpus<NameDoc<Item>> {
   if (!corpora.has(items)) {
     const text = new TextIndex();
     const docs = items.map((item, slot) => ({

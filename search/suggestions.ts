@@ -5,7 +5,7 @@ import { applyFilter } from "./applyFilter";
 import { NO_FILTER, type Filter } from "./filter";
 import type { Scope } from "./filters/group";
 import { withName } from "./filters/selection";
-import { searchNames } from "./names";
+import { corpusOfNames, searchNames } from "./names";
 
 const MOST = 4;
 
@@ -36,6 +36,11 @@ function candidatesOf(entries: Entry[]): Candidate[] {
   ];
   candidatesByJournal.set(entries, candidates);
   return candidates;
+}
+
+/** Does now what the first keyword would otherwise have to. */
+export function prepareSuggestions(entries: Entry[]): void {
+  corpusOfNames(candidatesOf(entries));
 }
 
 export function suggestionsFor(filter: Filter, scope: Scope): Suggestion[] {

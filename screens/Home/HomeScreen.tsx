@@ -73,10 +73,13 @@ export default function HomeScreen() {
               </Touchable>
             }
           >
-            {todaysEntries.slice(0, PREVIEW).map((entry) => (
-              <EntryRow key={entry.id} entry={entry} />
-            ))}
-            {todaysEntries.length === 0 && (
+            {todaysEntries.length > 0 ? (
+              <View>
+                {todaysEntries.slice(0, PREVIEW).map((entry) => (
+                  <EntryRow key={entry.id} entry={entry} />
+                ))}
+              </View>
+            ) : (
               <Card>
                 <Typography color="dim" className="text-center">
                   Nothing logged today. Tap + after you play.

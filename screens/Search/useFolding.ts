@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useRef, useState } from "react";
 import { Keyboard, type BlurEvent, type NativeScrollEvent, type NativeSyntheticEvent } from "react-native";
+import { useSearch } from "@/hooks/useSearch";
 
 /** How far down the results must be scrolled before the filters fold. */
 const SLACK = 24;
@@ -30,13 +31,19 @@ export function useFolding(): [folded: boolean, Folding] {
   };
 
   useEffect(() => {
-    // Android's back button hides the keyboard and leaves the field its focus.
-    const hiding = Keyboard.addListener("keyboardDidHide", () => last.current.typing && Keyboard.dismiss());
-    const stopWatching = navigation.addListener("blur", () => last.current.offset <= SLACK && setFolded(false));
-    return () => {
-      hiding.remove();
-      stopWatching();
-    };
+    // Typing needs the room once a keyboard is up or, without one, once it has results.
+    const foldIfTyping = (): void => void (last.current.typing && setFolded(true));
+    const listeners = [
+      Keyboard.addListener("keyboardDidShow", foldIfTyping),
+      // Android's back button hides the keyboard and leaves the field its focus.
+      Keyboard.addListener("keyboardDidHide", () => last.current.typing && Keyboard.dismiss()),
+    ];
+    const stops = [
+      ...listeners.map((listener) => () => listener.remove()),
+      useSearch.subscribe((now, before) => now.filter.keyword !== before.filter.keyword && foldIfTyping()),
+      navigation.addListener("blur", () => last.current.offset <= SLACK && setFolded(false)),
+    ];
+    return () => stops.forEach((stop) => stop());
   }, [navigation]);
 
   const folding: Folding = {
@@ -46,7 +53,7 @@ export function useFolding(): [folded: boolean, Folding] {
     },
     onFocus() {
       last.current.typing = true;
-      setFolded(true);
+      if (Keyboard.isVisible()) setFolded(true);
     },
     onBlur,
     onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {

@@ -26,7 +26,7 @@ export default function SwitchRow({ label, detail, value, onChange }: Props) {
         </Typography>
       </Pressable>
       <Switch
-        aria-label={label}
+        accessibilityLabel={label}
         value={value}
         onValueChange={toggle}
         trackColor={{ false: faint, true: accent }}
@@ -34,7 +34,6 @@ export default function SwitchRow({ label, detail, value, onChange }: Props) {
         thumbColor={text}
         // A browser colours the thumb of a switch that is on by this prop alone.
         {...{ activeThumbColor: text }}
-        className="web:h-7 web:w-14"
       />
     </View>
   );

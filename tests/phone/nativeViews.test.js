@@ -90,12 +90,13 @@ test("times follow the device's 12- or 24-hour setting, also when it changes, an
   expect(await stored("settings")).toMatchObject({ reminderTime: "21:30" });
 });
 
-test("the spot of a tap is covered for a moment, unless it was on a toggle", async () => {
+test("the spot of a tap is covered for a moment, unless it was on a toggle or a tab", async () => {
   await launch({ entries: [anEntry()] });
   const tapAt = (testID) => fireEvent.press(screen.getByTestId(testID), { nativeEvent: { pageX: 100, pageY: 200 } });
-  await tapAt("tab-search");
+  await tapAt("active-quests");
   expect(screen.getByTestId("double-tap-shield")).toHaveStyle({ left: 72, top: 172, width: 56, height: 56 });
   await wait(400);
   await tapAt("chip-type-session");
+  await tapAt("tab-home");
   expect(screen.queryByTestId("double-tap-shield")).toBeNull();
 });

@@ -3,7 +3,7 @@ import { Linking, Platform } from "react-native";
 import { centre } from "../support/notificationCentre";
 import { answer, lastAlert, launch, log, moveApp, stored, tap } from "../support/phone";
 
-const theSwitch = () => screen.getByRole("switch", { name: "Notifications" });
+const isOn = () => screen.getByLabelText("Notifications").props[Platform.OS === "android" ? "on" : "value"];
 const triggers = (type) => centre.pending.map(({ trigger }) => trigger).filter((trigger) => trigger.type === type);
 const DAILY = [
   { content: { title: "Log today's play?" }, trigger: { type: "daily", hour: 20, minute: 0, channelId: "reminders" } },
@@ -13,12 +13,12 @@ async function turnOn(permission) {
   centre.answer = permission;
   await launch();
   await tap("open-settings");
-  await tap(theSwitch());
+  await tap("Notifications");
 }
 
 test("check 12: with permission denied, the switch returns to off and the explanation is shown", async () => {
   await turnOn("denied");
-  expect(theSwitch()).not.toBeChecked();
+  expect(isOn()).toBe(false);
   expect(screen.getByText(/Allow notifications for this app in system settings/)).toBeVisible();
   expect(centre.pending).toEqual([]);
   await tap("Open system settings");
@@ -29,10 +29,10 @@ test.each(["granted", "provisional"])(
   "with permission %s, the daily reminder follows the switch",
   async (permission) => {
     await turnOn(permission);
-    expect(theSwitch()).toBeChecked();
+    expect(isOn()).toBe(true);
     expect(centre.channelsWhenAsked).toEqual(Platform.OS === "android" ? ["reminders"] : []);
     expect(centre.pending).toEqual(DAILY);
-    await tap(theSwitch());
+    await tap("Notifications");
     expect(centre.pending).toEqual([]);
   },
 );
@@ -59,7 +59,7 @@ test("permission that is withdrawn while the app is away turns the switch off, a
   await turnOn("granted");
   centre.permission = "denied";
   await moveApp("active");
-  expect(theSwitch()).not.toBeChecked();
+  expect(isOn()).toBe(false);
   expect(lastAlert()).toMatch(/^Reminders are off[^]*system settings/);
   expect(await stored("settings")).toMatchObject({ notifications: false });
   expect(centre.pending).toEqual([]);

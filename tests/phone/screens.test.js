@@ -1,7 +1,7 @@
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
-import { fireEvent, screen, within } from "@testing-library/react-native";
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { shareAsync } from "expo-sharing";
-import { AccessibilityInfo, Platform } from "react-native";
+import { AccessibilityInfo, DeviceEventEmitter, Platform } from "react-native";
 import * as library from "@/journal/library";
 import * as stats from "@/journal/stats";
 import * as timeline from "@/journal/timeline";
@@ -125,6 +125,7 @@ test("the filters fold for the keyboard, and an open end of a range starts from 
   await launch({ entries });
   await tap("tab-search");
   await fireEvent(screen.getByTestId("search-keyword"), "focus");
+  await act(() => DeviceEventEmitter.emit("keyboardDidShow", { endCoordinates: { screenY: 500, height: 300 } }));
   expect(screen.queryByRole("heading", { name: "Search" })).toBeNull();
   await fireEvent(screen.getByTestId("search-keyword"), "blur");
   expect(heading("Search")).toBeVisible();

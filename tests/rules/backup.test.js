@@ -3,10 +3,11 @@ import * as fc from "fast-check";
 import { BackupError, checkBackupSize, readBackup, writeBackup } from "@/journal/backup";
 import { afterImport } from "@/journal/edits";
 import { entrySchema } from "@/journal/entry";
-import { blankForm, formOf } from "@/journal/form";
+import { formOf } from "@/journal/form";
 import { mergeEntries, replaceEntries } from "@/journal/merge";
 import { DEFAULT_SETTINGS } from "@/journal/settings";
 import { entries, instantBetween } from "../support/arbitraries";
+import { aDraft } from "../support/builders";
 import { aBackup, anEntry } from "../support/samples.mjs";
 import { finish } from "../support/finish.mjs";
 
@@ -151,11 +152,11 @@ test("Replace counts what it removes, and what it overwrites with an older versi
 test("an import keeps a waiting draft, and wakes none that was done with", () => {
   const ofEntry = (fields) => ({
     entries: [entry],
-    draft: { entryId: entry.id, fields: { ...formOf(entry), ...fields }, original: { ...entry, title: "Before" } },
+    draft: aDraft({ ...formOf(entry), ...fields }, { ...entry, title: "Before" }),
   });
   const ofNew = {
     entries: [entry],
-    draft: { entryId: null, fields: { ...blankForm("new", 0), title: "a" }, original: null },
+    draft: aDraft({ title: "a" }),
   };
   const newer = [{ ...entry, title: "Theirs" }];
   expect(afterImport(ofNew, []).draft).toBe(ofNew.draft);

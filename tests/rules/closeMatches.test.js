@@ -5,9 +5,10 @@ import { suggestionsFor } from "@/search/suggestions";
 import { waysOut } from "@/search/waysOut";
 import CASES from "../fixtures/close-cases.json";
 import { searches } from "../support/arbitraries";
+import { aFilter, someGames } from "../support/builders";
 import { passesFilters, referenceSearch } from "../support/referenceSearch";
 import { anEntry } from "../support/samples.mjs";
-import { aFilter, indexOf, rowsOf, search, someGames } from "../support/search";
+import { indexOf, rowsOf, search } from "../support/search";
 
 const NOW = Date.parse("2026-01-20T12:00:00Z");
 /** Newest first. */

@@ -3,29 +3,18 @@ import * as fc from "fast-check";
 import { deleteEntry, eraseHistory, loadStored, readDamagedTexts, useStored } from "@/hooks/useStored";
 import { readBackup, writeBackup } from "@/journal/backup";
 import { DEFAULT_SETTINGS } from "@/journal/settings";
+import { aDraft, aRecent } from "../support/builders";
 import { finish } from "../support/finish.mjs";
 import { store } from "../support/memoryStore";
 import { anEntry } from "../support/samples.mjs";
-import { aRecent } from "../support/search";
-import {
-  draftWith,
-  held,
-  journalOf,
-  launch,
-  put,
-  relaunch,
-  saveEntry,
-  setAside,
-  succeeds,
-  tamper,
-} from "../support/storage";
+import { held, journalOf, launch, put, relaunch, saveEntry, setAside, succeeds, tamper } from "../support/storage";
 
 const entries = journalOf(400);
 const everything = {
   entries,
   settings: { ...DEFAULT_SETTINGS, theme: "teal" },
-  draft: draftWith("secret"),
-  recentFilters: ["boss", "run"].map((keyword) => aRecent({ keyword })),
+  draft: aDraft({ notes: "secret" }),
+  recentFilters: [..."abcde"].map((letter) => aRecent({ keyword: letter.repeat(200) })),
 };
 const indexName = () => JSON.parse(store.disk.get("entries")).index;
 const partName = (at = 1) => JSON.parse(store.disk.get(indexName()))[at][0];

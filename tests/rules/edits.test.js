@@ -3,6 +3,7 @@ import { draftForm } from "@/journal/draft";
 import { afterAutoSave, afterDiscard, afterSave } from "@/journal/edits";
 import { FORM_FIELDS, formOf, readForm } from "@/journal/form";
 import { EMPTY_LOG } from "@/journal/revision";
+import { aDraft } from "../support/builders";
 import { anEntry } from "../support/samples.mjs";
 
 const NOW = Date.parse("2026-07-14T12:00:00Z");
@@ -63,6 +64,6 @@ test("Discard after any typing gives the opening entry, and Save the typed one",
 
 test("a version 1 draft that auto-save had already stored in full is no draft", () => {
   const saved = { ...entry, notes: "Shown as saved" };
-  const draft = { entryId: entry.id, fields: formOf(saved), original: entry, savedAt: "" };
+  const draft = aDraft(formOf(saved), entry);
   expect(draftForm({ entries: [saved], draft })).toBeNull();
 });

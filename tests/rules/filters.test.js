@@ -6,9 +6,10 @@ import { parseDurationRange } from "@/search/filters/duration";
 import { withName } from "@/search/filters/selection";
 import { PERIODS } from "@/search/filters/when";
 import { entries, GAMES, GROUP_VALUES, groups, searches, TAGS } from "../support/arbitraries";
+import { aFilter, someGames, someTags } from "../support/builders";
 import { referenceSearch } from "../support/referenceSearch";
 import { anEntry } from "../support/samples.mjs";
-import { aFilter, indexOf, search, someGames, someTags } from "../support/search";
+import { indexOf, search } from "../support/search";
 
 const NOW = Date.parse("2026-01-20T12:00:00Z");
 

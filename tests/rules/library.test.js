@@ -4,8 +4,9 @@ import { libraryOf } from "@/journal/library";
 import { newestFirst } from "@/journal/order";
 import { completionPercent, statsOf } from "@/journal/stats";
 import { entries } from "../support/arbitraries";
+import { someGames } from "../support/builders";
 import { anEntry } from "../support/samples.mjs";
-import { indexOf, search, someGames } from "../support/search";
+import { indexOf, search } from "../support/search";
 
 const NOW = Date.parse("2026-07-14T12:00:00Z");
 const journal = (...list) => list.map(anEntry).sort(newestFirst);

@@ -10,8 +10,9 @@ import {
   afterUsing,
   NO_TRAIL,
 } from "@/search/recents/history";
-import { recentSchema } from "@/search/recents/recent";
-import { aFilter, aRecent, someGames, someTags } from "../support/search";
+import { compactRecent, recentSchema } from "@/search/recents/recent";
+import { groups } from "../support/arbitraries";
+import { aFilter, aRecent, someGames, someTags } from "../support/builders";
 
 const searchOf = (step) => ({ sort: "best", ...aFilter(typeof step === "string" ? { keyword: step } : step) });
 const prefixes = (word) => [...word].map((_, at) => word.slice(0, at + 1));
@@ -149,3 +150,12 @@ test("a recent of version 1.0.0 asks the same question", () => {
     aRecent({ keyword: "a", types: ["quest"], games: someGames(["Hades"]), tags: someTags(["a", "b"]), when }),
   );
 });
+
+test("a recent comes back the same from its compact form", () =>
+  fc.assert(
+    fc.property(groups, (chosen) => {
+      const recent = aRecent({ ...chosen, keyword: "boss", sort: "oldest", pinned: true });
+      const back = recentSchema.parse(JSON.parse(JSON.stringify(compactRecent(recent))));
+      expect([filterKey(back), back.sort, back.pinned]).toEqual([filterKey(recent), "oldest", true]);
+    }),
+  ));

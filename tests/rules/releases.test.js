@@ -7,9 +7,9 @@ import BACKUP_V1 from "../fixtures/backup-v1.json";
 import STORED_V1 from "../fixtures/stored-v1.json";
 import STORED_V1_MARKED from "../fixtures/stored-v1-marked.json";
 import STORED_V1_PINNED from "../fixtures/stored-v1-pinned.json";
+import { aRecent, someGames, someTags } from "../support/builders";
 import { finish } from "../support/finish.mjs";
 import { store } from "../support/memoryStore";
-import { aRecent, someGames, someTags } from "../support/search";
 import { launch } from "../support/storage";
 
 const { entries, settings } = BACKUP_V1;

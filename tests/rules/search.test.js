@@ -4,11 +4,12 @@ import { indexEntries, unreadCount } from "@/search/indexing/searchIndex";
 import { SORTS } from "@/search/sort";
 import CASES from "../fixtures/search-cases.json";
 import { awkwardText, entries, keywordFrom, searches } from "../support/arbitraries";
+import { aFilter } from "../support/builders";
 import { finish } from "../support/finish.mjs";
 import { makeJournal } from "../support/makeJournal.mjs";
 import { referenceSearch, specRule } from "../support/referenceSearch";
 import { anEntry } from "../support/samples.mjs";
-import { aFilter, indexOf, search } from "../support/search";
+import { indexOf, search } from "../support/search";
 
 const NOW = Date.parse("2026-01-20T12:00:00Z");
 const plain = (fields) => anEntry({ title: "_", game: "_", ...fields });

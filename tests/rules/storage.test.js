@@ -4,9 +4,10 @@ import { MAX_BACKUP_BYTES, writeBackup } from "@/journal/backup";
 import { replaceEntries } from "@/journal/merge";
 import { withEntry } from "@/journal/order";
 import { DEFAULT_SETTINGS } from "@/journal/settings";
+import { aDraft, aRecent } from "../support/builders";
 import { store } from "../support/memoryStore";
 import { anEntry } from "../support/samples.mjs";
-import { draftWith, FAULTS, held, journalOf, launch, put, relaunch, saveEntry, succeeds } from "../support/storage";
+import { FAULTS, held, journalOf, launch, put, relaunch, saveEntry, succeeds } from "../support/storage";
 
 beforeEach(() => {
   store.reset();
@@ -29,7 +30,7 @@ test("500 entries with 5,000-character CJK notes survive a relaunch, where one v
 });
 
 test("a draft with megabytes pasted into it survives too", async () => {
-  const draft = draftWith('x🐉"\n'.repeat(500_000));
+  const draft = aDraft({ notes: 'x🐉"\n'.repeat(500_000) });
   await put({ draft });
   expect((await relaunch()).draft).toEqual(draft);
 });
@@ -77,7 +78,7 @@ test("writes keep their order", async () => {
 describe.each(["android", "ios"])("on %s", (platform) => {
   const before = {
     entries: journalOf(400),
-    draft: draftWith("x".repeat(2000)),
+    draft: aDraft({ notes: "x".repeat(2000) }),
     recentFilters: [],
     settings: DEFAULT_SETTINGS,
   };
@@ -89,7 +90,7 @@ describe.each(["android", "ios"])("on %s", (platform) => {
     }),
     "a deletion": ({ entries }) => ({ entries: entries.filter((_, at) => at !== 200) }),
     "a draft that is dropped": () => ({ draft: null }),
-    "a draft that shrinks": () => ({ draft: draftWith("") }),
+    "a draft that shrinks": () => ({ draft: aDraft({ notes: "" }) }),
     "a Replace": () => ({ entries: journalOf(300, 2), draft: null, settings: { ...DEFAULT_SETTINGS, theme: "lime" } }),
   };
   const table = Object.keys(CHANGES).flatMap((change) => Object.keys(FAULTS).map((fault) => [change, fault]));
@@ -187,4 +188,16 @@ test("a journal that fills more than half of the store takes its own backup", as
   store.leaveFree(10_000);
   await changeStored(({ entries }) => ({ entries: replaceEntries(entries, journalOf(2000)).entries }));
   expect((await relaunch()).entries).toEqual(journalOf(2000));
+});
+
+test("five everyday recent filters are saved in one write, and come back whole", async () => {
+  await launch();
+  const recentFilters = [..."abcde"].map((letter) =>
+    aRecent({ keyword: `${letter} dagger`, types: ["session"], when: "thisYear", usedAt: new Date(0).toISOString() }),
+  );
+  await put({ recentFilters: recentFilters.slice(1) });
+  const before = store.writes;
+  await put({ recentFilters });
+  expect(store.writes - before).toBe(1);
+  expect(await relaunch()).toMatchObject({ recentFilters });
 });

@@ -7,9 +7,10 @@ import { newestFirst, withEntry, withoutEntry } from "@/journal/order";
 import { EMPTY_LOG } from "@/journal/revision";
 import { createStorage } from "@/services/storage/createStorage";
 import { backend } from "@/services/storage/backend";
+import { aDraft } from "../support/builders";
 import { store } from "../support/memoryStore";
 import { anEntry } from "../support/samples.mjs";
-import { draftWith, FAULTS, held, launch, put, relaunch, setAside, succeeds } from "../support/storage";
+import { FAULTS, held, launch, put, relaunch, setAside, succeeds } from "../support/storage";
 
 // Long notes, so that even these few entries take several parts.
 const entry = fc
@@ -85,7 +86,7 @@ test.each(["android", "ios"])(
         let model = new Map();
         for (const [number, one] of steps.entries()) {
           const { next, change } = planOf(one, model, history.at(-3) ?? [], number);
-          await put({ draft: draftWith("x".repeat(number)) });
+          await put({ draft: aDraft({ notes: "x".repeat(number) }) });
           if (one.fault) FAULTS[one.fault[0]](one.fault[1]);
           const inOtherTab = async () => otherTab.save(change((await otherTab.load()).stored));
           const inThisTab = () => changeStored(change);

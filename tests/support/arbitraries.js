@@ -3,6 +3,7 @@ import { ENTRY_TYPES, entrySchema, STATUSES } from "@/journal/entry";
 import { newestFirst } from "@/journal/order";
 import { NO_FILTER } from "@/search/filter";
 import { PERIODS } from "@/search/filters/when";
+import { anEntry } from "./samples.mjs";
 
 /** Few enough pieces that texts often match, and awkward enough to reach every folding rule. */
 const PIECES = [
@@ -36,7 +37,7 @@ export function entries(fields = {}, maxLength = 12) {
   });
   return fc
     .uniqueArray(entry, { maxLength, size: "max", selector: ({ id }) => id })
-    .map((list) => list.flatMap((one) => entrySchema.safeParse(one).data ?? []).sort(newestFirst));
+    .map((list) => list.flatMap((one) => entrySchema.safeParse(anEntry(one)).data ?? []).sort(newestFirst));
 }
 
 /** A keyword made of pieces of one of the entries, in any order, some of them quoted or with a slip. */

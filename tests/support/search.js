@@ -1,14 +1,8 @@
 import { newestFirst } from "@/journal/order";
-import { NO_FILTER } from "@/search/filter";
 import { emptyIndex, indexEntries, indexText } from "@/search/indexing/searchIndex";
 import { resultsOf, searchText } from "@/search/search";
+import { aFilter } from "./builders";
 import { finish } from "./finish.mjs";
-
-export const aFilter = (fields) => ({ ...NO_FILTER, ...fields });
-
-export const aRecent = (fields) => aFilter({ sort: "best", pinned: false, usedAt: "", ...fields });
-export const someGames = (include, exclude = []) => ({ include, exclude });
-export const someTags = (include, { exclude = [], all = false } = {}) => ({ include, exclude, all });
 
 export function indexOf(entries, previous = emptyIndex()) {
   return finish(indexText(finish(indexEntries(previous, [...entries].sort(newestFirst)))));

@@ -1,17 +1,10 @@
 import { changeStored, loadStored, useStored } from "@/hooks/useStored";
-import { blankForm } from "@/journal/form";
 import { newestFirst, withEntry } from "@/journal/order";
 import { makeJournal } from "./makeJournal.mjs";
 import { store } from "./memoryStore";
 
 export const journalOf = (count, seed = 1) =>
   makeJournal(count, seed, Date.parse("2026-07-14")).entries.sort(newestFirst);
-export const draftWith = (notes) => ({
-  entryId: null,
-  original: null,
-  savedAt: "",
-  fields: { ...blankForm("draft", 0), notes },
-});
 export const put = (changes) => changeStored(() => changes);
 export const saveEntry = (entry) => changeStored(({ entries }) => ({ entries: withEntry(entries, entry) }));
 export const succeeds = (promise) =>

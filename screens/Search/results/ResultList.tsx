@@ -95,8 +95,8 @@ export default function ResultList({ folded, folding }: Props) {
         Keyboard.dismiss();
       }}
       onScrollEndDrag={() => folding.onDrag(false)}
-      // Under the unfolded filters few of these tall rows show, and the first swipe uncovers as many again.
-      drawDistance={text && !folded ? 150 : undefined}
+      // Few of these tall rows show under unfolded filters or a heading, so the next ones are kept ready.
+      drawDistance={text && (!folded || search.results.showsClose) ? 150 : undefined}
       automaticallyAdjustKeyboardInsets
       ListHeaderComponent={ResultsHeader}
     />
