@@ -11,7 +11,7 @@ function reportDamage(): void {
   if (damage.length > 0) showAlert(...damageNotice(damage, entries.length));
 }
 
-/** Not before there is an entry, since a browser may put the question to the player. */
+/** Asks a browser to keep the data. It may prompt the player, so this waits for the first entry. */
 function persistOnceWorthIt(): () => void {
   const askIfWorthIt = (): void => {
     if (useStored.getState().entries.length === 0) return;
@@ -23,7 +23,7 @@ function persistOnceWorthIt(): () => void {
   return stop;
 }
 
-/** Starts everything that runs beside the screens once the journal has loaded, and returns its stop. */
+/** Starts everything that runs beside the screens once the journal has loaded, and returns a function that stops it all. */
 export function runBackgroundJobs(): () => void {
   reportDamage();
   const stops = [

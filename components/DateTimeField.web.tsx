@@ -28,7 +28,7 @@ export default function DateTimeField({ label, mode, value, onChange, onClear, t
       max={max}
       value={typed ?? (value && isValid(value) ? format(value, pattern) : "")}
       onChange={({ target }) => report(target)}
-      // Starting on an empty field, or emptying a half-filled one, is no change to a browser.
+      // A browser fires no change event between an empty field and a half-filled one.
       onKeyUp={({ currentTarget }) => currentTarget.value === "" && report(currentTarget)}
       onBlur={() => setTyped(null)}
       className="min-h-12 w-full min-w-0 rounded-2xl border-2 border-transparent bg-white/10 px-4 font-sans text-[17px] font-semibold text-white outline-none focus-within:border-accent"

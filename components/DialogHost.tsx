@@ -2,7 +2,7 @@ import { useEffect } from "react";
 import { Alert, type AlertButton } from "react-native";
 import { useDialogs } from "@/hooks/useDialogs";
 
-/** Shows each in the system's own dialog, which also appears over a modal screen. */
+/** Shows the first waiting dialog as the system's own alert, which also appears over a modal screen. */
 export default function DialogHost() {
   const dialog = useDialogs(({ open }) => open.at(0));
   useEffect(() => {

@@ -7,7 +7,7 @@ interface Props {
   label: string;
   hint?: string;
   error?: string;
-  /** Each new value shakes the error. */
+  /** How often a save has been refused. The error shakes each time this grows. */
   refusals?: number;
   ref?: Ref<View>;
   children: ReactNode;

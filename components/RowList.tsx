@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
 import { useState, type Ref } from "react";
-import { Keyboard } from "react-native";
+import { Keyboard, Platform } from "react-native";
 import ListCell from "./ListCell";
 
 // FlashList holds the visible row in place by default, which would hide a new top row.
@@ -10,8 +10,8 @@ const MARGINS = { paddingHorizontal: 16, paddingBottom: 16 };
 const DRAW_DISTANCE = 250;
 /** FlashList lays the first screen out in batches, of two rows by default. */
 const FIRST_BATCH = { initialDrawBatchSize: 8 };
-/** Each scroll event renders the list, so several rows are recycled at a time. */
-const SCROLL_EVENT_MS = 50;
+/** Each scroll event renders the list. Only a browser can thin them out: a phone would not report where scrolling stops. */
+const SCROLL_EVENT_MS = Platform.OS === "web" ? 50 : 0;
 
 /** Rows are keyed by position. With keys that move, FlashList can keep a cell past the end of a shrunken list, and throw. */
 type Props<Item> = Omit<FlashListProps<Item>, "keyExtractor"> & { ref?: Ref<FlashListRef<Item>> };

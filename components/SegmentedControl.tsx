@@ -8,7 +8,7 @@ interface Props<Option extends string> {
   value: Option;
   nameOf: (option: Option) => string;
   onChange: (option: Option) => void;
-  /** Each option gets this, a dash and its value. */
+  /** The prefix of the options' test ids: tags gives tags-all. */
   testID?: string;
 }
 

@@ -5,7 +5,7 @@ import { usePalette } from "@/hooks/useSettings";
 interface Props extends TextInputProps {
   label: string;
   invalid?: boolean;
-  /** As low as a touch target may be. */
+  /** 44 pt tall in place of 48. */
   compact?: boolean;
   /** The input that Return moves on to. */
   next?: RefObject<TextInput | null>;

@@ -6,7 +6,7 @@ import { pressOnSpace } from "@/utils/spaceKey";
 export interface TouchableProps extends Omit<PressableProps, "onPress" | "role"> {
   onPress: () => void;
   role?: "button" | "checkbox" | "radio" | "tab";
-  /** It stays where it is, so a second tap on it is meant for it. A toggle or a tab always does. */
+  /** Lets a quick second tap through, for a button that stays in place. Toggles and tabs always do. */
   repeatable?: boolean;
 }
 

@@ -12,9 +12,9 @@ interface Choice<Id extends string> {
 interface Dialog<Id extends string = string> {
   title: string;
   message: string;
-  /** At most two, which with the way out is all that Android's dialog holds. */
+  /** At most two: Android's dialog has three buttons, and one is `dismiss`. */
   choices: Choice<Id>[];
-  /** The label of the way out, which changes nothing. */
+  /** The label of the button that cancels. */
   dismiss: string;
 }
 

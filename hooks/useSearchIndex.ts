@@ -34,7 +34,7 @@ export function followJournal(): () => void {
     } while (isBehind() && !stopped);
     running = false;
     if (stopped || !isFirst) return;
-    // Only at launch: later it would cost every save what it spares one keyword.
+    // Suggestions are prepared only at launch. After an edit the next keyword does it, so that saving stays quick.
     isFirst = false;
     yield 1;
     prepareSuggestions(index.entries);

@@ -67,7 +67,7 @@ export function changeStored(plan: (stored: Stored) => Partial<Stored>, onProgre
   });
 }
 
-/** Needs no free space, which a change to the entries and the draft together would. */
+/** Deletes the entry and its draft in two writes, since one write of both would fail on a full disk. */
 export async function deleteEntry(id: string): Promise<void> {
   await changeStored(({ entries }) => ({ entries: withoutEntry(entries, id) }));
   // The draft of an entry that is gone is never shown, so nothing depends on this.

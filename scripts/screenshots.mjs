@@ -57,6 +57,7 @@ await app.text("July 2026").waitFor();
 await shoot("timeline");
 await app.tab("search");
 await app.id("search-keyword").fill("baron dagger");
+await app.page.keyboard.press("Enter");
 await app.id("chip-type-session").click();
 await app.text("baron dagger · Session").waitFor();
 await shoot("search");

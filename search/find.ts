@@ -37,8 +37,12 @@ function gradeByPositions(index: TextIndex, { tokens, fits, count }: TokenHits, 
   let length = 0;
   for (let at = 0; at < tokens.length; at++) {
     const fit = 4 * fits[tokens[at]];
+    let place = -1;
     for (let position = latest[tokens[at]]; position > 0; position = previous[position]) {
-      const place = places[position];
+      const next = places[position];
+      // A common word comes again and again in one field.
+      if (next === place) continue;
+      place = next;
       const before = grades[place >> 2];
       if (fit + (place & 3) <= before) continue;
       if (before === 0) found[length++] = place >> 2;

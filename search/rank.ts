@@ -46,7 +46,10 @@ function spanMeasure(index: TextIndex, lookup: Lookup, query: Query, grades: Uin
   const { bits, fits } = termTables(index, lookup, query);
   const count = fits.length;
   const seen = new Int32Array(count);
+  // A single letter has a place only as a word of its own, so an entry without that word need not be read.
+  const letters = grades.filter((_, term) => term < count && isSingleLetter(query.terms[term]));
   return (slot) => {
+    for (let at = 0; at < letters.length; at++) if (fitOfGrade(letters[at][slot]) < WHOLE_WORD) return Infinity;
     let best = Infinity;
     seen.fill(0);
     for (let position = starts[slot], end = starts[slot + 1]; position < end && best > count - 1; position++) {

@@ -32,7 +32,7 @@ export default function SwitchRow({ label, detail, value, onChange }: Props) {
         trackColor={{ false: faint, true: accent }}
         ios_backgroundColor={faint}
         thumbColor={text}
-        // A browser colours the thumb of a switch that is on by this prop alone.
+        // react-native-web ignores thumbColor while the switch is on, and reads this untyped prop.
         {...{ activeThumbColor: text }}
       />
     </View>

@@ -28,7 +28,7 @@ export interface Storage {
   damagedTexts(): Promise<[name: string, text: string][]>;
 }
 
-/** Whether a value stands in its head alone, and so leaves nothing to delete when it is replaced by another such. */
+/** Whether a key is stored in its head alone, with no parts to delete later. */
 const isInline = (key: StoredKey, snapshot?: Snapshot): boolean =>
   snapshot?.index === null && !snapshot.damage && snapshot.head !== emptyHead(key);
 

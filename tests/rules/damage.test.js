@@ -7,7 +7,7 @@ import { aDraft, aRecent } from "../support/builders";
 import { finish } from "../support/finish.mjs";
 import { store } from "../support/memoryStore";
 import { anEntry } from "../support/samples.mjs";
-import { held, journalOf, launch, put, relaunch, saveEntry, setAside, succeeds, tamper } from "../support/storage";
+import { inMemory, journalOf, launch, put, relaunch, saveEntry, setAside, succeeds, tamper } from "../support/storage";
 
 const entries = journalOf(400);
 const everything = {
@@ -22,7 +22,7 @@ const firstInPart = () => entries.findIndex(({ id }) => id === JSON.parse(store.
 const damage = () => useStored.getState().damage;
 const HARMLESS = { key: "entries", repaired: [], lost: false, skipped: false, regained: false };
 const reimported = () =>
-  finish(readBackup(Buffer.from([...writeBackup(held().entries, held().settings, 0)].join("")))).entries;
+  finish(readBackup(Buffer.from([...writeBackup(inMemory().entries, inMemory().settings, 0)].join("")))).entries;
 
 async function launchSkipping(name) {
   store.restart();
@@ -170,7 +170,7 @@ test("damaged text is never overwritten when there is no room to set it aside, a
   await launch();
   expect(await succeeds(put({ entries: [] }))).toBe(false);
   await deleteEntry(entries[0].id);
-  expect([held().entries, await readDamagedTexts()]).toEqual([entries.slice(1), [[name, text]]]);
+  expect([inMemory().entries, await readDamagedTexts()]).toEqual([entries.slice(1), [[name, text]]]);
   store.capacity = Infinity;
   await put({ entries: [] });
   expect(setAside()).toEqual([text]);
@@ -197,5 +197,5 @@ test.each([
   await expect(put({ entries: [] })).rejects.toThrow("not loaded");
   expect(store.writes).toBe(writes);
   await loadStored();
-  expect(held().entries).toEqual(entries);
+  expect(inMemory().entries).toEqual(entries);
 });

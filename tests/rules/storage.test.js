@@ -7,7 +7,7 @@ import { DEFAULT_SETTINGS } from "@/journal/settings";
 import { aDraft, aRecent } from "../support/builders";
 import { store } from "../support/memoryStore";
 import { anEntry } from "../support/samples.mjs";
-import { FAULTS, held, journalOf, launch, put, relaunch, saveEntry, succeeds } from "../support/storage";
+import { FAULTS, inMemory, journalOf, launch, put, relaunch, saveEntry, succeeds } from "../support/storage";
 
 beforeEach(() => {
   store.reset();
@@ -15,7 +15,7 @@ beforeEach(() => {
 });
 
 test("a first launch yields the defaults and writes nothing", () => {
-  expect(held()).toEqual({ entries: [], draft: null, recentFilters: [], settings: DEFAULT_SETTINGS });
+  expect(inMemory()).toEqual({ entries: [], draft: null, recentFilters: [], settings: DEFAULT_SETTINGS });
   expect(store.writes).toBe(0);
 });
 
@@ -108,7 +108,7 @@ describe.each(["android", "ios"])("on %s", (platform) => {
       const saved = await succeeds(changeStored(CHANGES[change]));
       reached = store.writes > at;
       outcomes.add(saved);
-      expect(held()).toEqual(saved ? after : before);
+      expect(inMemory()).toEqual(saved ? after : before);
       expect(await relaunch()).toEqual(saved ? after : before);
       expect(useStored.getState().damage).toEqual([]);
     }
@@ -121,7 +121,7 @@ describe.each(["android", "ios"])("on %s", (platform) => {
       await put(before);
       store.failWrite(at);
       cleared = await succeeds(eraseHistory());
-      const shown = held();
+      const shown = inMemory();
       expect([before.entries, []]).toContainEqual(shown.entries);
       expect(await relaunch()).toEqual(shown);
     }

@@ -10,7 +10,7 @@ import { backend } from "@/services/storage/backend";
 import { aDraft } from "../support/builders";
 import { store } from "../support/memoryStore";
 import { anEntry } from "../support/samples.mjs";
-import { FAULTS, held, launch, put, relaunch, setAside, succeeds } from "../support/storage";
+import { FAULTS, inMemory, launch, put, relaunch, setAside, succeeds } from "../support/storage";
 
 // Long notes, so that even these few entries take several parts.
 const entry = fc
@@ -95,8 +95,8 @@ test.each(["android", "ios"])(
           Object.assign(store, { failsAt: () => false, killAt: Infinity });
           await (store.dead ? relaunch() : put({}));
           // A Clear that reports a failure may have been committed.
-          if (acknowledged || (one.kind === "clear" && held().entries.length === 0)) model = next;
-          expect(held().entries).toEqual(listOf(model));
+          if (acknowledged || (one.kind === "clear" && inMemory().entries.length === 0)) model = next;
+          expect(inMemory().entries).toEqual(listOf(model));
           expect(useStored.getState().damage).toEqual([]);
           history.push(listOf(model));
         }

@@ -14,7 +14,7 @@ export const succeeds = (promise) =>
   );
 export const setAside = () => [...store.disk].filter(([name]) => name.startsWith("setAside/")).map(([, text]) => text);
 
-export function held() {
+export function inMemory() {
   const { entries, draft, recentFilters, settings } = useStored.getState();
   return { entries, draft, recentFilters, settings };
 }
@@ -22,7 +22,7 @@ export function held() {
 export async function launch(options) {
   useStored.setState(useStored.getInitialState(), true);
   await loadStored(options);
-  return held();
+  return inMemory();
 }
 
 export function relaunch() {

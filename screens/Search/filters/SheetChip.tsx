@@ -29,7 +29,8 @@ export default function SheetChip({ group, name, sheet }: Props) {
   const choice = useSearch((state) => groupLabel(state.filter, group));
   const [open, setOpen] = useState(false);
   const active = choice !== "";
-  const keepsToOneLine = useContext(FoldedContext) && active;
+  const folded = useContext(FoldedContext);
+  const keepsToOneLine = folded && active;
   const show = (): void => {
     Keyboard.dismiss();
     commitKeyword();
@@ -37,7 +38,7 @@ export default function SheetChip({ group, name, sheet }: Props) {
   };
 
   return (
-    <View className={`flex-row items-center ${keepsToOneLine ? "max-w-64" : "max-w-full"} ${active ? "" : "grow"}`}>
+    <View className={`flex-row items-center ${folded ? "max-w-64" : active ? "max-w-full" : "grow"}`}>
       {active && <View className="absolute inset-x-0 inset-y-1 rounded-[18px] bg-accent" />}
       <Touchable
         testID={`filter-${name.toLowerCase()}`}

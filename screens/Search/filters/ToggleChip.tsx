@@ -1,3 +1,4 @@
+import { useContext } from "react";
 import { View } from "react-native";
 import { LOOKS } from "@/components/entryLooks";
 import Touchable from "@/components/Touchable";
@@ -7,6 +8,7 @@ import { ENTRY_TYPES, type EntryType, type Status } from "@/journal/entry";
 import { formatCount } from "@/journal/formatCount";
 import { capitalized } from "@/utils/text";
 import { optionLook } from "../optionLook";
+import { FoldedContext } from "./folded";
 
 export type Option = EntryType | Status;
 
@@ -21,6 +23,7 @@ interface Props {
 /** A type or status, as rows show it. Its count rides on its edge, so a new count changes no width. */
 export default function ToggleChip({ option, checked, count, onToggle, testID }: Props) {
   const { color, solid } = LOOKS[option];
+  const folded = useContext(FoldedContext);
   const type = ENTRY_TYPES.find((other) => other === option);
   const look = optionLook(capitalized(option), count, checked, { color, solid });
   return (
@@ -30,7 +33,7 @@ export default function ToggleChip({ option, checked, count, onToggle, testID }:
       aria-label={look.label}
       testID={testID}
       onPress={() => onToggle(option)}
-      className="grow justify-end pb-[3px] pt-[7px]"
+      className={`justify-end pb-[3px] pt-[7px] ${folded ? "" : "grow"}`}
     >
       <View
         className={`min-h-[34px] flex-row items-center justify-center gap-1 rounded-full border px-1.5 ${look.box}`}
