@@ -144,5 +144,7 @@ export function findMatches<Doc extends Indexed>(corpus: Corpus<Doc>, lookup: Lo
   }
   const plain: number[] = [];
   text.literals.forEach((fields, slot) => fields.includes(literal) && plain.push(slot));
-  return { docs: docsIn(corpus, plain.length > 0 ? Int32Array.from(new Set([...slots, ...plain])) : slots), grades };
+  // Through an array, since Hermes may make an empty typed array of a Set.
+  if (plain.length > 0) slots = Int32Array.from([...new Set([...slots, ...plain])]);
+  return { docs: docsIn(corpus, slots), grades };
 }

@@ -106,3 +106,9 @@ describe("the snippet", () => {
     expect(snippet("骑士", { notes: `${"黑".repeat(300)}骑士` })).toBe(`…${"黑".repeat(12)}[骑士]`);
   });
 });
+
+test("a short sentence is shown from its start", () => {
+  const notes = "An empty wooden case, shaped for a dagger.";
+  const { marks } = marked("dagger", { notes });
+  expect(show(snippetOf(anEntry({ notes }), marks))).toBe("An empty wooden case, shaped for a [dagger].");
+});
