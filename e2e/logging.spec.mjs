@@ -98,6 +98,8 @@ test("Home shows five of today's entries, See all lands on today, and midnight s
     await expect(app.text(/^Today · /)).toBeInViewport();
     await app.tab("timeline");
     await expect(app.text("December 2026")).toBeInViewport();
+    // The way back up is animated, and has ended once the heading stands still.
+    await app.text("December 2026").click({ trial: true });
     await app.tab("home");
   }
   await app.page.clock.fastForward(DAY / 2);
