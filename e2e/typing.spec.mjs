@@ -5,7 +5,10 @@ import { DAY, expect, listOf, NOW, test } from "./fixtures.mjs";
 test("a session is logged from the Timeline, seen there and found", async ({ app }) => {
   await app.tab("timeline");
   await app.id("new-entry").click();
-  await app.page.keyboard.type("Night raid\nHades\n1.5\n");
+  await app.page.keyboard.type("Night raid\nHades\n");
+  // A browser selects the hours on a timer, which no finger is quick enough to beat.
+  await app.page.clock.runFor(10);
+  await app.page.keyboard.type("1.5\n");
   await expect(app.id("field-minutes")).toBeFocused();
   await app.save();
   await expect(app.rows()).toHaveText(/^Night raid1:30Hades12:00Completed$/);
