@@ -32,19 +32,26 @@ interface Placed {
 /** A weaker hit, such as orc in torch, is marked only when the entry has no better. */
 const STRONG = 0.6;
 
-/** Folding adds and removes none of these, so a text and its folded form split into the same chunks. */
+/** What sets tokens apart. Folding adds and removes none of these. */
 const SPACE = /[^\S\ufeff]/;
+/** Notes are sifted in blocks of about this many characters, since few of them hold a mark. */
+const BLOCK = 120;
 
 /** The tokens of a text or, to spare long notes the work, just those that hold one of some `needles`. */
 function placedTokens(text: string, needles = [""]): Placed[] {
+  const holdsNeedle = (stretch: string): boolean => {
+    const folded = fold(stretch);
+    return needles.some((needle) => folded.includes(needle));
+  };
   const placed: Placed[] = [];
-  const chunks = text.split(SPACE);
-  const folded = fold(text).split(SPACE);
-  for (let at = 0, offset = 0; at < chunks.length; offset += chunks[at++].length + 1) {
-    let needle = needles.length - 1;
-    while (needle >= 0 && !folded[at].includes(needles[needle])) needle--;
-    const token = needle >= 0 && tokenize(chunks[at])[0];
-    if (token) placed.push({ token, chunk: chunks[at], offset });
+  for (let start = 0, end = 0; start < text.length; start = end) {
+    end = text.indexOf(" ", start + BLOCK) + 1 || text.length;
+    const block = text.slice(start, end);
+    const chunks = holdsNeedle(block) ? block.split(SPACE) : [];
+    for (let at = 0, offset = start; at < chunks.length; offset += chunks[at++].length + 1) {
+      const token = holdsNeedle(chunks[at]) && tokenize(chunks[at])[0];
+      if (token) placed.push({ token, chunk: chunks[at], offset });
+    }
   }
   return placed;
 }

@@ -7,7 +7,7 @@ import { bestPassage, type Passage } from "./passage";
 
 /** About how many characters two lines of a narrow phone have room for, up to the last match. */
 const ROOM = 64;
-/** What leads up to a match gets no more than this, since the answer mostly follows it, unless the whole sentence fits. */
+/** What leads up to a match gets this much, since the answer mostly follows it, or twice this if the sentence ends early. */
 const LEAD = 24;
 /** The last fragment runs on past the end of any two lines. */
 const RUN_ON = 120;
@@ -34,8 +34,8 @@ function fragmentsOf(notes: string, marks: Range[], passage: Passage, room: numb
   const last = anchors.length - 1;
   const spare = room - (anchors[last].end - anchors[0].start);
   const context = spare >= 0 ? room : Math.floor(room / 2 / (2 * last + 1));
-  const fitsWhole = passage.end - passage.start <= room;
-  const lead = fitsWhole ? room : Math.min(LEAD, spare >= 0 ? spare : context);
+  const leftOver = Math.min(2 * LEAD, room - (passage.end - anchors[0].start));
+  const lead = Math.max(leftOver, Math.min(LEAD, spare >= 0 ? spare : context));
   const windows = joinRanges(
     anchors.map((anchor, at) =>
       windowAround(

@@ -13,7 +13,7 @@ const CHARACTER = new RegExp(
 );
 
 export function charactersOf(text: string): string[] {
-  return text.match(CHARACTER) ?? [];
+  return isAscii(text) ? text.split("") : (text.match(CHARACTER) ?? []);
 }
 
 /** Takes ranges in `convert(text)` back to `text`, widened so that they split no character. */
