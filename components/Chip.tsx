@@ -26,7 +26,7 @@ export default function Chip({ text, label, count, active = false, icon, onPress
   const color = active ? "page" : "text";
   const padding = remove ? "pl-3" : "px-3";
   const name = (
-    <Typography numberOfLines={1} variant="small" color={active ? "page" : "text"} className="max-w-72 shrink">
+    <Typography numberOfLines={1} variant="small" color={color} className="max-w-72 shrink">
       {text}
     </Typography>
   );

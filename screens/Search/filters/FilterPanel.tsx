@@ -1,4 +1,4 @@
-import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
+import ListFilter from "lucide-react-native/icons/list-filter";
 import { Fragment, useEffect, useRef } from "react";
 import { ScrollView, View } from "react-native";
 import IconButton from "@/components/IconButton";
@@ -35,7 +35,7 @@ export default function FilterPanel({ folded, onUnfold }: Props) {
       <View className="flex-row items-center">
         {folded && (
           <View className="pl-2">
-            <IconButton icon={SlidersHorizontal} size={20} label="Show all filters" onPress={onUnfold} />
+            <IconButton icon={ListFilter} size={20} label="Show all filters" onPress={onUnfold} />
           </View>
         )}
         <ScrollView

@@ -1,13 +1,11 @@
 import Pin from "lucide-react-native/icons/pin";
 import { useState } from "react";
 import { Keyboard } from "react-native";
-import Chip from "@/components/Chip";
 import Icon from "@/components/Icon";
 import Touchable from "@/components/Touchable";
 import Typography from "@/components/Typography";
-import { removeRecent } from "@/hooks/useRecents";
 import PanelLine from "../filters/PanelLine";
-import { recentLabel } from "./recentLabel";
+import RecentChip from "./RecentChip";
 import RecentsSheet from "./RecentsSheet";
 import { useSteadyRecents } from "./useSteadyRecents";
 
@@ -33,23 +31,10 @@ export default function RecentFilters() {
           <Icon icon={Pin} color="accent" size={14} />
         </Touchable>
       )}
-      {recents.map((recent, at) => {
-        const text = recentLabel(recent);
-        return (
-          <Chip
-            // By place, so that a growing search rewrites its chip and does not mount another.
-            key={at}
-            testID="recent-filter"
-            text={text}
-            label={recent.pinned ? `${text}, pinned` : undefined}
-            icon={recent.pinned ? Pin : undefined}
-            onPress={() => apply(recent)}
-            remove={
-              recent.pinned ? undefined : { label: `Remove recent filter ${text}`, onPress: () => removeRecent(recent) }
-            }
-          />
-        );
-      })}
+      {recents.map((recent, at) => (
+        // Keyed by place, so that a growing search rewrites its chip and does not mount another.
+        <RecentChip key={at} recent={recent} onApply={apply} />
+      ))}
       {open && <RecentsSheet recents={recents} onApply={apply} onClose={() => setOpen(false)} />}
     </PanelLine>
   );

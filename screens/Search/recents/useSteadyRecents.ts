@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useRecents } from "@/hooks/useRecents";
 import { applyRecent, useSearch } from "@/hooks/useSearch";
+import { useStored } from "@/hooks/useStored";
 import { filterKey } from "@/search/filter";
 import type { RecentFilter } from "@/search/recents/recent";
 import { haptics } from "@/services/haptics";
@@ -17,9 +18,10 @@ export function useSteadyRecents(): { recents: RecentFilter[]; apply: (recent: R
   const placeOf = (recent: RecentFilter): number => (held ? held.order.indexOf(filterKey(recent)) : 0);
   const recents = [...stored].sort((a, b) => Number(b.pinned) - Number(a.pinned) || placeOf(a) - placeOf(b));
   const apply = (recent: RecentFilter): void => {
+    const order = useStored.getState().recentFilters.map(filterKey);
     haptics.tick();
     applyRecent(recent);
-    setHeld({ order: recents.map(filterKey), key: filterKey(recent) });
+    setHeld((before) => ({ order: before?.order ?? order, key: filterKey(recent) }));
   };
   return { recents, apply };
 }

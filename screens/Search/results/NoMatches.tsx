@@ -29,7 +29,6 @@ export default function NoMatches({ search }: { search: AnsweredSearch }) {
                 key={label}
                 testID="way-out"
                 text={label}
-
                 count={way.count}
                 onPress={() => changeFilter(way.filter)}
               />
