@@ -21,6 +21,7 @@ import { useOpenSearch } from "@/hooks/useOpenSearch";
 import { dashboardOf } from "@/journal/stats";
 import { playTime } from "@/utils/text";
 import DraftReminder from "./DraftReminder";
+import { usePreloadedTabs } from "./usePreloadedTabs";
 
 const PREVIEW = 5;
 
@@ -29,6 +30,7 @@ export default function HomeScreen() {
   const openSearch = useOpenSearch();
   const entries = useEntries();
   const today = useToday();
+  usePreloadedTabs(entries.length > 0);
   const { todaysEntries, todayMin, activeQuests, streak } = dashboardOf(entries, today);
   const seeAll = (): void => navigation.navigate("Tabs", { screen: "Timeline", params: { todayRequest: Date.now() } });
 

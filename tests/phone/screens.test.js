@@ -105,6 +105,23 @@ test("hidden tabs do no work on a save, and catch up when shown", async () => {
   expect(screen.getByTestId("search-count")).toHaveTextContent("42 entries");
 });
 
+test("the Timeline and Search are drawn silently behind Home, and show what was saved since", async () => {
+  const drawn = (name) => screen.queryByRole("heading", { name, includeHiddenElements: true });
+  AccessibilityInfo.announceForAccessibility.mockClear();
+  await launch({ entries });
+  await wait(1000);
+  expect(["Timeline", "Search", "Stats", "Library"].filter(drawn)).toEqual(["Timeline", "Search"]);
+  expect(screen.queryByTestId("search-keyword")).toBeNull();
+  expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
+
+  await log({ title: "Saved since" });
+  for (const tab of ["tab-timeline", "tab-search"]) {
+    await tap(tab);
+    expect(screen.getByText("Saved since")).toBeVisible();
+  }
+  expect(screen.getByTestId("search-count")).toHaveTextContent("42 entries");
+});
+
 test("a render error shows a screen that can still export the journal", async () => {
   await launch({ entries });
   const real = stats.statsOf.getMockImplementation();

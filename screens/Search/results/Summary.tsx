@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { Text } from "react-native";
 import Typography from "@/components/Typography";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
@@ -17,7 +18,8 @@ function totalsText({ count, playedMin, plannedMin, averageMin }: Results): stri
 export default function Summary({ results }: { results: Results | null }) {
   const count = results ? entryCount(results.count) : "";
   const totals = results ? totalsText(results) : "";
-  useAnnouncement(totals ? `${count}, ${totals}` : count);
+  const spoken = totals ? `${count}, ${totals}` : count;
+  useAnnouncement(useIsFocused() ? spoken : "");
 
   return (
     <Typography role="status" aria-live="polite" variant="chip" color="dim" className="flex-1 py-1 pl-1">
