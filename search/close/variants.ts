@@ -2,10 +2,21 @@ import type { TextIndex } from "../indexing/textIndex";
 import type { Lookup } from "../lookup";
 import { isAscii } from "../text/fold";
 import { letterBits } from "../text/tokenize";
+import { irregularsOf } from "./irregular";
 import { isHangul, keystrokesOf, shareAny, slipsBetween, soundsOf, stemsOf } from "./likeness";
 
 /** How surely each kind of word stands for the typed one. */
-const WEIGHT = { same: 1, ending: 0.9, slip: 0.8, halfTyped: 0.8, sound: 0.7, twoSlips: 0.6, start: 0.6, inside: 0.35 };
+const WEIGHT = {
+  same: 1,
+  ending: 0.9,
+  irregular: 0.85,
+  slip: 0.8,
+  halfTyped: 0.8,
+  sound: 0.7,
+  twoSlips: 0.6,
+  start: 0.6,
+  inside: 0.35,
+};
 /** A word that the journal has this seldom may be a slip itself, on either side. */
 const RARE = 2;
 /** The letters that stay the same when a name is spelled by ear. */
@@ -24,6 +35,14 @@ function offerEndings({ vocabulary }: TextIndex, typed: string, offer: Offer): v
   const shortest = Math.min(stems[0].length, stems[1].length);
   const root = typed.slice(0, Math.max(2, shortest - (/(fe|man)$/.test(stems[1]) ? 2 : 1)));
   for (const id of words.startingWith(root)) if (shareAny(stems, stemsOf(words.texts[id]))) offer(id, WEIGHT.ending);
+}
+
+function offerIrregulars(index: TextIndex, typed: string, offer: Offer): void {
+  const offerForm = (id: number | undefined): void => void (id !== undefined && offer(id, WEIGHT.irregular));
+  for (const { base, forms } of irregularsOf(typed)) {
+    if (forms.includes(typed)) offerEndings(index, base, offerForm);
+    for (const form of forms) offerForm(index.vocabulary.wordIds.get(form));
+  }
 }
 
 function offerSlips({ vocabulary }: TextIndex, typed: string, offer: Offer): void {
@@ -71,7 +90,10 @@ export function variantsOf(index: TextIndex, lookup: Lookup, typed: string): Map
   }
   if (typed.length < 3 || /^\d+$/.test(typed)) return variants;
 
-  if (isAscii(typed)) offerEndings(index, typed, offer);
+  if (isAscii(typed)) {
+    offerEndings(index, typed, offer);
+    offerIrregulars(index, typed, offer);
+  }
   const count = [...variants.keys()].reduce((sum, word) => sum + countOfWord(index, word), 0);
   if (typed.length > 3 && count <= RARE) offerSlips(index, typed, offer);
   for (const id of lookup.wordsContaining(typed)) {
