@@ -78,7 +78,12 @@ export default function EntryRow({ entry, dated = false, marker, onOpen }: Props
         </View>
       </View>
       {snippet.length > 0 && (
-        <Typography testID="snippet" variant="snippet" numberOfLines={2} className="-ml-12 pt-0.5 text-left">
+        <Typography
+          testID="snippet"
+          variant="snippet"
+          numberOfLines={2}
+          className="-ml-12 pt-0.5 text-left web:max-w-none"
+        >
           <HighlightedText runs={snippet} />
         </Typography>
       )}

@@ -6,7 +6,7 @@ import Typography from "./Typography";
 export default function StatusTag({ status }: { status: Status }) {
   const { color, tint } = LOOKS[status];
   return (
-    <Typography variant="caption" color={color} className={`overflow-hidden rounded-full px-2 py-px ${tint}`}>
+    <Typography variant="caption" color={color} className={`shrink-0 overflow-hidden rounded-full px-2 py-px ${tint}`}>
       {capitalized(status)}
     </Typography>
   );

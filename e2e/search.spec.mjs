@@ -1,6 +1,6 @@
 import { makeJournal } from "../tests/support/makeJournal.mjs";
 import { expect, listOf, NOW, test } from "./fixtures.mjs";
-import { find, open, option } from "./searching.mjs";
+import { choose, find, open, option } from "./searching.mjs";
 
 test("the best match comes first, with its words highlighted", async ({ app }) => {
   await open(app);
@@ -30,7 +30,7 @@ test("a match at character 4,800 shows in the row and is brought into view in th
 test("close matches are labelled and not counted, and wait for a tap after a single word that matches", async ({
   app,
 }) => {
-  await open(app, listOf({ title: "Two", notes: "The goblins fled" }, { title: "One", notes: "A goblin hid" }));
+  await open(app, listOf({ title: "Two", notes: "The goblins fled" }, { title: "One", notes: "A goblin sat" }));
   await find(app, "goblins", ["Two"]);
   await app.button("Show 1 close match").click();
   await expect.poll(app.rowTitles).toEqual(["Two", "One"]);
@@ -224,4 +224,21 @@ test("a row that is measured after it has left the results raises no error", asy
   await app.id("chip-type-quest").dispatchEvent("click");
   await expect(app.rows()).toHaveCount(1);
   await app.page.clock.runFor(100);
+});
+
+test("at 320 pt a status keeps to one line, a snippet spans its row, and a long way out is in view", async ({
+  app,
+}) => {
+  const game = "The Legend of Zelda: Oracle of Ages";
+  const at = Date.parse("2025-05-28T20:48+02:00");
+  await app.page.setViewportSize({ width: 320, height: 568 });
+  await open(app, listOf({ title: "Ambush", notes: "A dagger", at }, { game }));
+  await find(app, "dagger", ["Ambush"]);
+  await app.text("28 May 2025").evaluate((date) => (date.style.letterSpacing = "2px"));
+  expect((await app.rows().getByText("Completed").boundingBox()).height).toBeLessThan(24);
+  expect((await app.id("snippet").boundingBox()).width).toBeGreaterThan(250);
+
+  await choose(app, "game", `option-${game}`);
+  await expect(app.id("way-out")).toHaveCount(2);
+  for (const way of await app.id("way-out").all()) await expect(way).toBeInViewport({ ratio: 1 });
 });
