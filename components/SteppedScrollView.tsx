@@ -23,11 +23,12 @@ export default function SteppedScrollView({ onScroll, onEveryScroll, ...props }:
     onScroll?.(event);
   };
   const scroll = (event: NativeSyntheticEvent<NativeScrollEvent>): void => {
+    const { nativeEvent } = event;
     clearTimeout(timer.current);
     onEveryScroll?.(event);
-    if (Math.abs(event.nativeEvent.contentOffset.y - reported.current) >= STEP) report(event);
-    // A copy, because React Native empties an event after its handler.
-    else timer.current = setTimeout(report, REST_MS, { ...event });
+    if (Math.abs(nativeEvent.contentOffset.y - reported.current) >= STEP) report(event);
+    // An event may be emptied after its handler. On phones `nativeEvent` is a getter, which a spread leaves out.
+    else timer.current = setTimeout(() => report({ ...event, nativeEvent }), REST_MS);
   };
   return <ScrollView {...props} scrollEventThrottle={1} onScroll={scroll} />;
 }

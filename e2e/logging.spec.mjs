@@ -92,7 +92,11 @@ test("Home shows five of today's entries, See all lands on today, and midnight s
   await app.seed([...listOf(...future), ...listOf({}, {}, {}, {}, {}, {}), ...makeJournal(200, 1, NOW - DAY).entries]);
   await expect(app.rows()).toHaveCount(5);
   await expect(app.id("today-play-time")).toHaveText("3:00");
-  for (const visit of ["first", "again"]) {
+  for (const visit of ["first", "again", "preloaded"]) {
+    if (visit === "preloaded") {
+      await app.relaunch();
+      await app.page.getByText("December 2026").waitFor({ state: "attached" });
+    }
     await app.button("See all").click();
     await expect.poll(async () => (await app.text(/^Today · /).boundingBox())?.y, visit).toBeLessThan(80);
     await expect(app.text(/^Today · /)).toBeInViewport();

@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from "@testing-library/react-native";
+import { act, render, screen } from "@testing-library/react-native";
 import SteppedScrollView from "@/components/SteppedScrollView";
 import { wait } from "../support/phone";
 
@@ -9,7 +9,9 @@ test("a list hears of a scroll once per step and where it rests, while its scree
 
   const offsets = [50, 100, 150, 200, 900, 700, 690, 685];
   for (const y of offsets) {
-    await fireEvent.scroll(screen.getByTestId("list"), { nativeEvent: { contentOffset: { y } } });
+    // As on a phone, `nativeEvent` is not the event's own property.
+    const event = Object.create({ nativeEvent: { contentOffset: { y } } });
+    await act(() => screen.getByTestId("list").props.onScroll(event));
     await wait(16);
   }
   expect(heard).toEqual({ list: [150, 900, 700], screen: offsets });
