@@ -69,13 +69,16 @@ function spelledUntil(words: NameWord[], at: number, rest: string, initials: boo
   return !isFirst && isOptional(words[at]) ? spelledUntil(words, at + 1, rest, initials, false) : 0;
 }
 
-/** Initials are surest when they stand for a whole title or subtitle. */
-function weightOfInitials(words: NameWord[], from: number, to: number): number {
+/** A form is surest when it stands for a whole title or subtitle, and next when it stands for the start of one. */
+function weightOf(words: NameWord[], from: number, to: number, initials: boolean): number {
   const opens = words[from].opens || (words[from - 1].opens && words[from - 1].text === "the");
   let end = to;
   while (end < words.length && !words[end].opens && isNumber(words[end])) end++;
   const closes = end === words.length || words[end].opens;
-  return opens ? (closes ? 1 : 0.75) : to - from > 2 ? 0.55 : 0;
+  // A sequel's number may be left out, or typed as a word of its own.
+  if (opens && closes) return end === to ? 1 : 0.98;
+  if (!initials) return 0.95;
+  return opens ? 0.75 : to - from > 2 ? 0.55 : 0;
 }
 
 /** The best way in which a folded term stands for words of a name: joined, as initials, or as the other kind of numeral. */
@@ -86,7 +89,7 @@ export function findNameForm(words: NameWord[], term: string): NameForm | null {
     if (text === term || (text[0] !== term[0] && otherForm?.[0] !== term[0])) continue;
     const joinedTo = spelledUntil(words, from, term, false, true);
     const to = joinedTo || spelledUntil(words, from, term, true, true);
-    const weight = joinedTo ? 0.95 : to > from + 1 ? weightOfInitials(words, from, to) : 0;
+    const weight = joinedTo || to > from + 1 ? weightOf(words, from, to, !joinedTo) : 0;
     if (weight > (best?.weight ?? 0)) best = { from, to, weight };
   }
   return best;

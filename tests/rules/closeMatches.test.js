@@ -42,6 +42,9 @@ test.each([
   close("l4d2", { game: "Left 4 Dead 2" }),
   close("civ5", { game: "Civilization V" }, { game: "Civilization VI" }),
   close("half-life 2", { game: "HalfLife II" }),
+  close("middleearth", { game: "Middle-earth: Shadow of Mordor" }, { game: "Guardians of Middle-earth" }),
+  close("deadspace", { game: "Dead Space - Deluxe Edition" }, { game: "Dead Space 2" }),
+  close("deadspace 2", { game: "Dead Space 2" }, { game: "Dead Space" }),
   close("fantasy 7", { game: "Final Fantasy VII" }, { game: "Final Fantasy VII Remake" }),
 ])("$kind: $keyword", ({ keyword, as, first, newer = [] }) => {
   const list = journal(...newer, first);
