@@ -50,8 +50,11 @@ export function closeTermsOf(index: TextIndex, lookup: Lookup, { terms }: Query)
   const isSure = ({ variants, names }: CloseTerm): boolean =>
     names.length > 0 || [...variants.values()].some((weight) => weight >= 0.8);
 
-  const words = new Set(terms.flatMap(({ parts }) => parts.flatMap(wordsOfPart)).filter((word) => !isFiller(word)));
-  return [...words]
+  const words = [...new Set(terms.flatMap(({ parts }) => parts.flatMap(wordsOfPart)))];
+  // Typed alone, a filler word may be initials, as got is for Game of Thrones.
+  if (words.length === 1 && isFiller(words[0])) return [{ ...termOf(words[0]), variants: new Map() }];
+  return words
+    .filter((word) => !isFiller(word))
     .slice(0, MOST_TERMS)
     .flatMap((word) => {
       const term = termOf(word);

@@ -39,6 +39,7 @@ test.each([
   close("gtav", { game: "Grand Theft Auto V" }, { game: "Grand Theft Auto IV" }),
   close("dnd", { game: "Dungeons & Dragons" }),
   close("lotr", { title: "The Lord of the Rings" }),
+  close("got", { game: "Ghost of Tsushima" }, { notes: "Getting there" }),
   close("l4d2", { game: "Left 4 Dead 2" }),
   close("civ5", { game: "Civilization V" }, { game: "Civilization VI" }),
   close("half-life 2", { game: "HalfLife II" }),
@@ -144,10 +145,12 @@ test.each([
   ["POKEM", ["Pokémon"]],
   ["pokmeon", ["Pokémon"]],
   ["gta 5", ["Grand Theft Auto V"]],
+  ["got", ["Gothic", "Game of Thrones"]],
   ["mon", ["Monaco", "Pokémon"]],
   ["zelda", []],
 ])("a list of names narrows by the same rules: %s", (typed, found) => {
-  const names = ["Hades II", "Pokémon", "Hades", "Monaco", "Grand Theft Auto V"].map((name) => ({ name }));
+  const games = ["Hades II", "Pokémon", "Hades", "Monaco", "Grand Theft Auto V", "Game of Thrones", "Gothic"];
+  const names = games.map((name) => ({ name }));
   expect(searchNames(names, typed).map(({ name }) => name)).toEqual(found);
 });
 
