@@ -52,7 +52,8 @@ export function closeTermsOf(index: TextIndex, lookup: Lookup, { terms }: Query)
 
   const words = [...new Set(terms.flatMap(({ parts }) => parts.flatMap(wordsOfPart)))];
   // Typed alone, a filler word may be initials, as got is for Game of Thrones.
-  if (words.length === 1 && isFiller(words[0])) return [{ ...termOf(words[0]), variants: new Map() }];
+  if (words.length === 1 && isFiller(words[0]))
+    return [{ text: words[0], variants: new Map(), names: index.names.find(words[0]), tokens: [] }];
   return words
     .filter((word) => !isFiller(word))
     .slice(0, MOST_TERMS)
