@@ -69,7 +69,7 @@ function spelledUntil(words: NameWord[], at: number, rest: string, initials: boo
   return !isFirst && isOptional(words[at]) ? spelledUntil(words, at + 1, rest, initials, false) : 0;
 }
 
-/** A form is surest when it stands for a whole title or subtitle, and next when it stands for the start of one. */
+/** A form is surest when it stands for a whole title or subtitle. Short of that, joined words beat initials. */
 function weightOf(words: NameWord[], from: number, to: number, initials: boolean): number {
   const opens = words[from].opens || (words[from - 1].opens && words[from - 1].text === "the");
   let end = to;
